@@ -1,0 +1,101 @@
+from datetime import datetime, timedelta
+from enum import StrEnum
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from samjho.models.base import Base, Record
+from samjho.models.subjects import Board
+from samjho.models.users import MAX_CLASS_LEVEL
+
+CLAIM_DURATION = timedelta(hours=24)
+REOPEN_WINDOW = timedelta(hours=48)
+MAX_REOPEN_COUNT = 2
+MAX_RATING = 5
+
+
+class DoubtStatus(StrEnum):
+    SUBMITTED = "submitted"
+    ASSIGNED = "assigned"
+    SOLVED = "solved"
+    CANCELLED = "cancelled"
+
+
+class Doubt(Record):
+    __tablename__ = "doubts"
+    __table_args__ = (
+        UniqueConstraint("student_id", "client_id"),
+        Index(None, "status", "subject_id", "board", "created_at"),
+        Index(None, "student_id", "status", "created_at"),
+        Index(None, "expert_id", "status", "created_at"),
+        CheckConstraint(f"class_level BETWEEN 1 AND {MAX_CLASS_LEVEL}", "ck_doubts_class_level"),
+        CheckConstraint(f"rating BETWEEN 1 AND {MAX_RATING}", "ck_doubts_rating"),
+        CheckConstraint(f"reopen_count BETWEEN 0 AND {MAX_REOPEN_COUNT}", "ck_doubts_reopen_count"),
+    )
+
+    student_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
+    client_id: Mapped[str]
+    subject_id: Mapped[str] = mapped_column(ForeignKey("subjects.id"))
+    board: Mapped[Board]
+    class_level: Mapped[int]
+    title: Mapped[str]
+    text: Mapped[str]
+    voice_id: Mapped[str | None] = mapped_column(ForeignKey("media.id"), index=True)
+    voice_seconds: Mapped[int | None]
+    status: Mapped[DoubtStatus]
+    expert_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"))
+    created_at: Mapped[datetime]
+    claimed_at: Mapped[datetime | None]
+    solved_at: Mapped[datetime | None]
+    reopened_at: Mapped[datetime | None]
+    expiry_warned_at: Mapped[datetime | None]
+    reopen_count: Mapped[int] = mapped_column(default=0)
+    rating: Mapped[int | None]
+    rated_expert_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"), index=True)
+    is_bookmarked: Mapped[bool] = mapped_column(default=False)
+
+    @property
+    def claim_expires_at(self) -> datetime | None:
+        if self.status is not DoubtStatus.ASSIGNED or self.claimed_at is None:
+            return None
+        return max(self.claimed_at, self.reopened_at or self.claimed_at) + CLAIM_DURATION
+
+    @property
+    def reopen_expires_at(self) -> datetime | None:
+        if self.status is not DoubtStatus.SOLVED or self.solved_at is None:
+            return None
+        return self.solved_at + REOPEN_WINDOW
+
+
+class DoubtImage(Base):
+    __tablename__ = "doubt_images"
+
+    doubt_id: Mapped[str] = mapped_column(ForeignKey("doubts.id"), primary_key=True)
+    position: Mapped[int] = mapped_column(primary_key=True)
+    media_id: Mapped[str] = mapped_column(ForeignKey("media.id"), index=True)
+
+
+class DoubtEventType(StrEnum):
+    SUBMITTED = "submitted"
+    ASSIGNED = "assigned"
+    RELEASED = "released"
+    CLAIM_EXPIRED = "claim_expired"
+    # The expert was suspended, deleted or blocked.
+    EXPERT_REMOVED = "expert_removed"
+    SOLVED = "solved"
+    REOPENED = "reopened"
+    RATED = "rated"
+    CANCELLED = "cancelled"
+
+
+class DoubtEvent(Record):
+    """One entry of a doubt's append-only timeline."""
+
+    __tablename__ = "doubt_events"
+
+    doubt_id: Mapped[str] = mapped_column(ForeignKey("doubts.id"), index=True)
+    type: Mapped[DoubtEventType]
+    # The expert who held the doubt when the event happened.
+    expert_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"))
+    reason: Mapped[str | None]
+    created_at: Mapped[datetime]

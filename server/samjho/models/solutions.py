@@ -1,0 +1,44 @@
+from datetime import datetime
+from enum import StrEnum
+
+from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from samjho.models.base import Record
+from samjho.models.media import Media
+from samjho.models.users import User
+
+
+class BlockType(StrEnum):
+    TEXT = "text"
+    IMAGE = "image"
+    DRAWING = "drawing"
+
+
+class SolutionBlock(Record):
+    __tablename__ = "solution_blocks"
+    __table_args__ = (UniqueConstraint("solution_id", "position"),)
+
+    solution_id: Mapped[str] = mapped_column(ForeignKey("solutions.id"))
+    position: Mapped[int]
+    type: Mapped[BlockType]
+    text: Mapped[str | None]
+    media_id: Mapped[str | None] = mapped_column(ForeignKey("media.id"), index=True)
+    strokes_json: Mapped[str | None] = mapped_column(deferred=True, deferred_raiseload=True)
+
+    media: Mapped[Media | None] = relationship(lazy="raise")
+
+
+class Solution(Record):
+    __tablename__ = "solutions"
+    __table_args__ = (UniqueConstraint("expert_id", "client_id"),)
+
+    doubt_id: Mapped[str] = mapped_column(ForeignKey("doubts.id"), index=True)
+    expert_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
+    client_id: Mapped[str]
+    published_at: Mapped[datetime]
+
+    expert: Mapped[User] = relationship(lazy="raise")
+    blocks: Mapped[list[SolutionBlock]] = relationship(
+        lazy="raise", order_by=SolutionBlock.position
+    )
