@@ -1,0 +1,10 @@
+from pathlib import Path
+
+from alembic import command
+from alembic.config import Config
+
+ALEMBIC_CONFIG_PATH = Path(__file__).parents[1] / "alembic.ini"
+
+
+def migrate_database(database_url: str) -> None:
+    command.upgrade(Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url}), "head")

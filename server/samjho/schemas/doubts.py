@@ -1,0 +1,93 @@
+from datetime import datetime
+from enum import StrEnum
+
+from pydantic import Field
+
+from samjho.models.doubts import DoubtEventType, DoubtStatus
+from samjho.models.subjects import Board
+from samjho.schemas.base import ApiModel, Id, Page
+from samjho.schemas.media import ImageIds, ImageResponse
+from samjho.schemas.solutions import SolutionResponse
+
+MAX_TITLE_LENGTH = 120
+MAX_TEXT_LENGTH = 2000
+
+
+class DoubtAction(StrEnum):
+    CLAIM = "claim"
+    RELEASE = "release"
+    PUBLISH = "publish"
+    CANCEL = "cancel"
+    REOPEN = "reopen"
+    RATE = "rate"
+
+
+class DoubtRequest(ApiModel):
+    client_id: Id
+    subject_id: Id
+    title: str = Field(min_length=1, max_length=MAX_TITLE_LENGTH)
+    text: str = Field(default="", max_length=MAX_TEXT_LENGTH)
+    image_ids: ImageIds = Field(default_factory=list)
+
+
+class DoubtListQuery(ApiModel):
+    status: DoubtStatus | None = None
+    client_id: Id | None = None
+    cursor: str | None = None
+
+
+class QueueQuery(ApiModel):
+    subject_id: Id | None = None
+    cursor: str | None = None
+
+
+class DoubtFields(ApiModel):
+    """The attributes that are read from a `Doubt` row unchanged."""
+
+    id: str
+    client_id: str
+    student_id: str
+    subject_id: str
+    board: Board
+    class_level: int
+    title: str
+    text: str
+    voice_id: str | None
+    voice_seconds: int | None
+    status: DoubtStatus
+    expert_id: str | None
+    created_at: datetime
+    claimed_at: datetime | None
+    solved_at: datetime | None
+    claim_expires_at: datetime | None
+    reopen_expires_at: datetime | None
+    reopen_count: int
+    rating: int | None
+
+
+class DoubtSummary(DoubtFields):
+    student_name: str
+    expert_name: str | None
+    subject_name: str
+    image_ids: list[str]
+    chat_id: str | None
+    allowed_actions: list[DoubtAction]
+
+
+class DoubtEventResponse(ApiModel):
+    id: str
+    type: DoubtEventType
+    expert_name: str | None
+    reason: str | None
+    created_at: datetime
+
+
+class DoubtResponse(DoubtSummary):
+    images: list[ImageResponse]
+    solution: SolutionResponse | None
+    earlier_solutions: list[SolutionResponse]
+    timeline: list[DoubtEventResponse]
+
+
+class DoubtPage(Page[DoubtSummary]):
+    pass

@@ -1,0 +1,1 @@
+"""The one definition of who may act, and who may see a doubt, chat, homework or file."""

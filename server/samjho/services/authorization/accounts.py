@@ -1,0 +1,36 @@
+from sqlalchemy.orm import Session
+
+from samjho.core.errors import ForbiddenError, InvalidTokenError
+from samjho.models.users import ExpertStatus, Role, User
+
+
+def require_active_user(session: Session, user_id: str) -> User:
+    """Return a student or an approved expert. Raises `ForbiddenError` for any other account."""
+    user = session.get_one(User, user_id)
+    if user.deleted_at is not None:
+        raise InvalidTokenError
+    require_not_suspended(user)
+    if user.role not in (Role.STUDENT, Role.EXPERT):
+        raise ForbiddenError("profile_required", "Finish setting up your profile first.")
+    if user.expert_status is ExpertStatus.PENDING:
+        raise ForbiddenError("approval_pending", "Your account is waiting for approval.")
+    return user
+
+
+def require_student(session: Session, user_id: str) -> User:
+    user = require_active_user(session, user_id)
+    if user.role is not Role.STUDENT:
+        raise ForbiddenError("student_required", "Only students can do this.")
+    return user
+
+
+def require_expert(session: Session, user_id: str) -> User:
+    user = require_active_user(session, user_id)
+    if user.role is not Role.EXPERT:
+        raise ForbiddenError("expert_required", "Only experts can do this.")
+    return user
+
+
+def require_not_suspended(user: User) -> None:
+    if user.expert_status is ExpertStatus.SUSPENDED:
+        raise ForbiddenError("account_suspended", "Your account is suspended.")

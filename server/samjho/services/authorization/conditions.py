@@ -1,0 +1,82 @@
+"""Visibility rules as SQL conditions, shared by single look-ups and lists."""
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, or_, select
+
+from samjho.models.chat import Chat, Message
+from samjho.models.doubts import Doubt, DoubtImage, DoubtStatus
+from samjho.models.homework import Homework, HomeworkImage, Submission, SubmissionImage
+from samjho.models.media import Media
+from samjho.models.solutions import Solution, SolutionBlock
+from samjho.models.users import ExpertBoard, ExpertSubject, UserBlock
+
+Condition = ColumnElement[bool]
+UserId = str | SQLColumnExpression[str]
+
+
+def is_blocked_pair(first_user_id: UserId, second_user_id: UserId) -> Condition:
+    """Either user has blocked the other."""
+    return or_(
+        _has_blocked(first_user_id, second_user_id), _has_blocked(second_user_id, first_user_id)
+    )
+
+
+def is_eligible_expert(expert_id: UserId) -> Condition:
+    """The expert covers the `Doubt`'s subject and board and may be matched with its student."""
+    covers_subject = exists().where(
+        ExpertSubject.expert_id == expert_id,
+        ExpertSubject.subject_id == Doubt.subject_id,
+        ExpertSubject.is_approved,
+    )
+    covers_board = exists().where(
+        ExpertBoard.expert_id == expert_id, ExpertBoard.board == Doubt.board
+    )
+    return and_(
+        covers_subject.correlate_except(ExpertSubject),
+        covers_board.correlate_except(ExpertBoard),
+        ~is_blocked_pair(expert_id, Doubt.student_id),
+    )
+
+
+def is_doubt_in_queue(expert_id: UserId) -> Condition:
+    return and_(Doubt.status == DoubtStatus.SUBMITTED, is_eligible_expert(expert_id))
+
+
+def is_doubt_visible(user_id: UserId) -> Condition:
+    return or_(Doubt.student_id == user_id, Doubt.expert_id == user_id, is_doubt_in_queue(user_id))
+
+
+def is_chat_visible(user_id: UserId) -> Condition:
+    """Needs `Chat` joined to `Doubt`. An expert sees a chat only while holding its doubt."""
+    return or_(
+        Doubt.student_id == user_id, and_(Chat.expert_id == user_id, Doubt.expert_id == user_id)
+    )
+
+
+def is_homework_visible(user_id: UserId) -> Condition:
+    return or_(Homework.student_id == user_id, Homework.expert_id == user_id)
+
+
+def is_media_visible(user_id: UserId) -> Condition:
+    """The user owns the `Media` or may see a record that holds it."""
+    doubts = select(Doubt.id).where(is_doubt_visible(user_id))
+    chats = select(Chat.id).join(Doubt).where(is_chat_visible(user_id))
+    homework = select(Homework.id).where(is_homework_visible(user_id))
+    submission_images = homework.join(Submission).join(SubmissionImage)
+    referencing_records = [
+        doubts.where(Doubt.voice_id == Media.id),
+        doubts.join(DoubtImage).where(DoubtImage.media_id == Media.id),
+        doubts.join(Solution).join(SolutionBlock).where(SolutionBlock.media_id == Media.id),
+        chats.join(Message).where(Message.media_id == Media.id, Message.hidden_at.is_(None)),
+        homework.join(HomeworkImage).where(HomeworkImage.media_id == Media.id),
+        submission_images.where(SubmissionImage.media_id == Media.id),
+        submission_images.where(SubmissionImage.marked_media_id == Media.id),
+    ]
+    return or_(Media.owner_id == user_id, *(records.exists() for records in referencing_records))
+
+
+def _has_blocked(blocker_id: UserId, blocked_id: UserId) -> Condition:
+    return (
+        exists()
+        .where(UserBlock.blocker_id == blocker_id, UserBlock.blocked_id == blocked_id)
+        .correlate_except(UserBlock)
+    )

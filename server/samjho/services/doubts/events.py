@@ -1,0 +1,64 @@
+from datetime import datetime
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from samjho.core.events import queue_event
+from samjho.models.doubts import Doubt, DoubtEvent, DoubtEventType
+from samjho.models.notifications import NotificationTargetType, NotificationType
+from samjho.models.users import ExpertStatus, ExpertSubject, User
+from samjho.schemas.events import Resource, ResourceChangedEvent
+from samjho.services.authorization.conditions import is_eligible_expert
+from samjho.services.notifications import NotificationTarget, create_notification
+
+# These events neither add a doubt to the queue nor remove it.
+PARTICIPANT_ONLY_EVENTS = {DoubtEventType.SOLVED, DoubtEventType.REOPENED, DoubtEventType.RATED}
+
+
+def record_doubt_event(
+    session: Session,
+    doubt: Doubt,
+    event_type: DoubtEventType,
+    now: datetime,
+    reason: str | None = None,
+) -> None:
+    """Append to the timeline of `doubt` and refresh every open screen that shows it."""
+    session.add(
+        DoubtEvent(
+            doubt_id=doubt.id,
+            type=event_type,
+            expert_id=doubt.expert_id,
+            reason=reason,
+            created_at=now,
+        )
+    )
+    user_ids = [user_id for user_id in (doubt.student_id, doubt.expert_id) if user_id]
+    if event_type not in PARTICIPANT_ONLY_EVENTS:
+        user_ids += _list_eligible_expert_ids(session, doubt)
+    queue_event(session, user_ids, ResourceChangedEvent(resource=Resource.DOUBT, id=doubt.id))
+
+
+def notify_about_doubt(
+    session: Session,
+    user_id: str,
+    notification_type: NotificationType,
+    doubt: Doubt,
+    now: datetime,
+    actor: User | None = None,
+) -> None:
+    target = NotificationTarget(NotificationTargetType.DOUBT, doubt.id, doubt.title)
+    create_notification(session, user_id, notification_type, target, now, actor)
+
+
+def _list_eligible_expert_ids(session: Session, doubt: Doubt) -> list[str]:
+    statement = (
+        select(User.id)
+        .join(ExpertSubject)
+        .join(Doubt, Doubt.subject_id == ExpertSubject.subject_id)
+        .where(
+            Doubt.id == doubt.id,
+            User.expert_status == ExpertStatus.APPROVED,
+            is_eligible_expert(User.id),
+        )
+    )
+    return list(session.scalars(statement))

@@ -1,0 +1,25 @@
+from collections.abc import Sequence
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from samjho.core.errors import InvalidInputError
+from samjho.models.media import Media, MediaKind
+
+
+def attach_media(
+    session: Session, owner_id: str, media_ids: Sequence[str], kind: MediaKind, *, field: str
+) -> list[Media]:
+    """Mark `media_ids` as referenced by a record, and return their rows in the same order.
+
+    Raises `InvalidInputError` on `field` unless each is an upload of `kind` by `owner_id`.
+    """
+    statement = select(Media).filter_by(owner_id=owner_id, kind=kind).where(Media.id.in_(media_ids))
+    media_by_id = {media.id: media for media in session.scalars(statement) if media.is_available}
+    if media_by_id.keys() != set(media_ids):
+        raise InvalidInputError(
+            "unknown_media", "One of the files didn’t reach us. Add it again.", field=field
+        )
+    for media in media_by_id.values():
+        media.is_attached = True
+    return [media_by_id[media_id] for media_id in media_ids]

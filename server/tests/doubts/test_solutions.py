@@ -1,0 +1,52 @@
+import pytest
+
+from tests.support.factory import build_solution_body, read_refusal
+
+
+@pytest.fixture
+def doubt(factory, student, expert):
+    return factory.create_assigned_doubt(student, expert)
+
+
+def test_student_reads_the_published_blocks_in_order(factory, student, expert, doubt):
+    image_id = expert.create_image()
+    blocks = [{"type": "image", "mediaId": image_id}, {"type": "text", "text": "So a = 4.9"}]
+
+    factory.publish_solution(expert, doubt, blocks=blocks)
+
+    stored = student.get_json(f"/doubts/{doubt['id']}")["solution"]["blocks"]
+    assert [(block["mediaId"], block["text"]) for block in stored] == [
+        (image_id, None),
+        (None, "So a = 4.9"),
+    ]
+
+
+def test_timeline_records_each_stage(factory, expert, doubt):
+    timeline = factory.publish_solution(expert, doubt)["timeline"]
+
+    assert [event["type"] for event in timeline] == ["submitted", "assigned", "solved"]
+
+
+def test_repeated_publish_has_no_second_effect(factory, student, expert, doubt):
+    first = factory.publish_solution(expert, doubt, clientId="once")
+
+    repeat = factory.publish_solution(expert, doubt, clientId="once")
+
+    assert repeat == first
+    assert student.list_notification_types().count("doubt_solved") == 1
+
+
+@pytest.mark.parametrize(
+    "blocks",
+    [
+        [],
+        [{"type": "text", "text": " "}],
+        [{"type": "text", "text": "a" * 5001}],
+        [{"type": "text", "text": "Step"}] * 21,
+        [{"type": "image"}],
+    ],
+)
+def test_invalid_blocks_are_refused(expert, doubt, blocks):
+    response = expert.post(f"/doubts/{doubt['id']}/solution", build_solution_body(blocks=blocks))
+
+    assert read_refusal(response) == (422, "invalid_input")
