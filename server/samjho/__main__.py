@@ -1,3 +1,4 @@
+import logging
 import sys
 
 from pydantic import ValidationError
@@ -22,4 +23,5 @@ def load_settings() -> Settings:
 
 if __name__ == "__main__":
     settings = load_settings()
+    logging.getLogger("samjho").setLevel(logging.INFO)
     run_server(create_app(settings), settings)

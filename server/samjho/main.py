@@ -4,34 +4,38 @@ from contextlib import asynccontextmanager
 from anyio import CapacityLimiter
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from samjho.api.body_limit import BodyLimitMiddleware
 from samjho.api.error_handlers import register_error_handlers
+from samjho.api.request_log import RequestLogMiddleware
 from samjho.api.routers import ROUTERS
 from samjho.core.clock import Clock, get_system_time
 from samjho.core.connections import ConnectionRegistry
 from samjho.core.context import AppContext
 from samjho.core.database import Database
 from samjho.core.file_storage import FileStorage
+from samjho.core.google import GoogleTokenVerifier, GoogleVerifier
 from samjho.core.mailer import Mailer, SmtpMailer
 from samjho.core.settings import Settings
+from samjho.jobs import schedule_jobs
 from samjho.schemas.base import ErrorResponse
-from samjho.services.media.images import MAX_IMAGE_MEGABYTES
-from samjho.services.media.processed_file import MEGABYTE
 
-MAX_BODY_BYTES = (MAX_IMAGE_MEGABYTES + 1) * MEGABYTE
 MAX_CONCURRENT_DECODE_COUNT = 2
 
 
 def create_app(
-    settings: Settings, mailer: Mailer | None = None, clock: Clock = get_system_time
+    settings: Settings,
+    mailer: Mailer | None = None,
+    google_verifier: GoogleVerifier | None = None,
+    clock: Clock = get_system_time,
 ) -> FastAPI:
-    """Build the application. `mailer` defaults to SMTP as configured in `settings`."""
+    """Build the application. `mailer` and `google_verifier` default to the real services."""
     connections = ConnectionRegistry()
     context = AppContext(
         settings=settings,
         clock=clock,
         mailer=mailer or SmtpMailer(settings),
+        google_verifier=google_verifier or GoogleTokenVerifier(settings.google_client_ids),
         database=Database(settings.database_url, connections),
         connections=connections,
         file_storage=FileStorage(settings.media_directory),
@@ -40,7 +44,8 @@ def create_app(
 
     @asynccontextmanager
     async def run_lifespan(_: FastAPI) -> AsyncIterator[None]:
-        yield
+        async with schedule_jobs(context):
+            yield
         context.database.close()
 
     app = FastAPI(
@@ -54,7 +59,8 @@ def create_app(
         redoc_url=None,
     )
     app.state.context = context
-    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -1,4 +1,5 @@
 import shutil
+from contextlib import ExitStack
 
 import pytest
 from alembic import command
@@ -9,6 +10,7 @@ from samjho.main import create_app
 from tests.support.factory import Factory
 from tests.support.fakes import FakeClock, FakeMailer
 from tests.support.migrations import build_alembic_config
+from tests.support.sockets import Socket
 
 
 @pytest.fixture(scope="session")
@@ -63,3 +65,27 @@ def student(factory):
 @pytest.fixture
 def expert(factory):
     return factory.create_expert()
+
+
+@pytest.fixture
+def open_socket(client):
+    """A function that opens an authenticated socket for an account."""
+    with ExitStack() as stack:
+
+        def open_socket(account):
+            socket = Socket(stack.enter_context(client.websocket_connect("/ws")))
+            socket.authenticate(account.token)
+            return socket
+
+        yield open_socket
+
+
+@pytest.fixture
+def restart_server(settings, mailer, clock):
+    """A function that starts and stops a new application on the same data."""
+
+    def restart_server():
+        with TestClient(create_app(settings, mailer, clock=clock)):
+            pass
+
+    return restart_server

@@ -149,6 +149,9 @@ def upgrade() -> None:
             " ELSE expert_status IS NULL OR expert_status = 'suspended' END",
             name="ck_users_status_matches_role",
         ),
+        sa.CheckConstraint(
+            "CAST(deleted_at AS TEXT) LIKE '____-__-__%'", name="ck_users_deleted_at"
+        ),
         sa.CheckConstraint("class_level BETWEEN 1 AND 12", name="ck_users_class_level"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
@@ -221,6 +224,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(), nullable=False),
         sa.Column("reminded_at", sa.DateTime(), nullable=True),
         sa.Column("closed_at", sa.DateTime(), nullable=True),
+        sa.CheckConstraint("CAST(due_at AS TEXT) LIKE '____-__-__%'", name="ck_homework_due_at"),
         sa.ForeignKeyConstraint(["expert_id"], ["users.id"], name=op.f("fk_homework_expert_id")),
         sa.ForeignKeyConstraint(["student_id"], ["users.id"], name=op.f("fk_homework_student_id")),
         sa.ForeignKeyConstraint(
@@ -266,6 +270,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(), nullable=False),
         sa.Column("hidden_at", sa.DateTime(), nullable=True),
         sa.Column("removed_at", sa.DateTime(), nullable=True),
+        sa.CheckConstraint("CAST(hidden_at AS TEXT) LIKE '____-__-__%'", name="ck_media_hidden_at"),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_media_owner_id")),
         sa.ForeignKeyConstraint(
             ["source_media_id"], ["media.id"], name=op.f("fk_media_source_media_id")
@@ -330,13 +335,18 @@ def upgrade() -> None:
         sa.Column("target_id", sa.String(), nullable=False),
         sa.Column("actor_id", sa.String(), nullable=True),
         sa.Column("body", sa.String(), nullable=False),
+        sa.Column("event_count", sa.Integer(), nullable=False),
         sa.Column("is_read", sa.Boolean(create_constraint=True), nullable=False),
         sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("emailed_at", sa.DateTime(), nullable=True),
         sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
     with op.batch_alter_table("notifications", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_notifications_created_at"), ["created_at"], unique=False
+        )
         batch_op.create_index(
             batch_op.f("ix_notifications_user_id_created_at_id"),
             ["user_id", "created_at", "id"],
@@ -475,6 +485,16 @@ def upgrade() -> None:
         sa.Column("rating", sa.Integer(), nullable=True),
         sa.Column("rated_expert_id", sa.String(), nullable=True),
         sa.Column("is_bookmarked", sa.Boolean(create_constraint=True), nullable=False),
+        sa.Column("search_text", sa.String(), nullable=False),
+        sa.CheckConstraint(
+            "CAST(claimed_at AS TEXT) LIKE '____-__-__%'", name="ck_doubts_claimed_at"
+        ),
+        sa.CheckConstraint(
+            "CAST(reopened_at AS TEXT) LIKE '____-__-__%'", name="ck_doubts_reopened_at"
+        ),
+        sa.CheckConstraint(
+            "CAST(solved_at AS TEXT) LIKE '____-__-__%'", name="ck_doubts_solved_at"
+        ),
         sa.CheckConstraint("class_level BETWEEN 1 AND 12", name="ck_doubts_class_level"),
         sa.CheckConstraint("rating BETWEEN 1 AND 5", name="ck_doubts_rating"),
         sa.CheckConstraint("reopen_count BETWEEN 0 AND 2", name="ck_doubts_reopen_count"),
@@ -664,6 +684,9 @@ def upgrade() -> None:
         sa.Column("sent_at", sa.DateTime(), nullable=False),
         sa.Column("read_at", sa.DateTime(), nullable=True),
         sa.Column("hidden_at", sa.DateTime(), nullable=True),
+        sa.CheckConstraint(
+            "CAST(hidden_at AS TEXT) LIKE '____-__-__%'", name="ck_messages_hidden_at"
+        ),
         sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_messages_author_id")),
         sa.ForeignKeyConstraint(["chat_id"], ["chats.id"], name=op.f("fk_messages_chat_id")),
         sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_messages_media_id")),

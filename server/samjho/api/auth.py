@@ -1,10 +1,11 @@
 from fastapi import APIRouter, Request
 
 from samjho.api.dependencies import ClaimsDep, ContextDep, NowDep
+from samjho.core.connections import CloseCode
 from samjho.core.errors import ApiError
 from samjho.core.mailer import EmailDeliveryError
-from samjho.schemas.auth import CodeRequest, SignInResponse, VerifyRequest
-from samjho.services.auth import codes, sessions
+from samjho.schemas.auth import CodeRequest, GoogleSignInRequest, SignInResponse, VerifyRequest
+from samjho.services.auth import codes, google, sessions
 
 router = APIRouter(prefix="/auth")
 
@@ -35,8 +36,21 @@ async def verify_code(body: VerifyRequest, context: ContextDep, now: NowDep) -> 
     return result
 
 
+@router.post("/google")
+async def sign_in_with_google(
+    body: GoogleSignInRequest, context: ContextDep, now: NowDep
+) -> SignInResponse:
+    identity = await context.google_verifier.verify_token(body.id_token)
+    return await context.database.run_write_transaction(
+        google.sign_in_with_google, identity, context.settings.token_secret, now
+    )
+
+
 @router.post("/sign-out", status_code=204)
 async def revoke_token(claims: ClaimsDep, context: ContextDep) -> None:
     await context.database.run_write_transaction(
         sessions.revoke_auth_session, claims.auth_session_id
     )
+    for connection in context.connections.list_connections(claims.user_id):
+        if connection.claims == claims:
+            connection.close(CloseCode.UNAUTHORIZED)

@@ -2,11 +2,15 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
+from samjho.api.contact_screening import report_contact_details
 from samjho.api.dependencies import DatabaseDep, NowDep, UserIdDep
+from samjho.models.reports import ReportTargetType
 from samjho.schemas.doubts import DoubtListQuery, DoubtPage, DoubtRequest, DoubtResponse, QueueQuery
 from samjho.schemas.events import Resource
-from samjho.schemas.solutions import SolutionRequest
-from samjho.services.doubts import claims, creation, queries, queue, solutions
+from samjho.schemas.solutions import StrokesResponse
+from samjho.services.doubts import creation, queries, queue, solutions
+from samjho.services.doubts.bookmarks import set_bookmark
+from samjho.services.reports import ReportedContent
 
 router = APIRouter(tags=[Resource.DOUBT])
 
@@ -15,7 +19,11 @@ router = APIRouter(tags=[Resource.DOUBT])
 async def create_doubt(
     body: DoubtRequest, user_id: UserIdDep, database: DatabaseDep, now: NowDep
 ) -> DoubtResponse:
-    return await database.run_write_transaction(creation.create_doubt, user_id, body, now)
+    doubt = await database.run_write_transaction(creation.create_doubt, user_id, body, now)
+    text = f"{doubt.title}\n{doubt.text}"
+    content = ReportedContent(ReportTargetType.DOUBT, doubt.id, user_id, text)
+    await report_contact_details(database, content, now)
+    return doubt
 
 
 @router.get("/doubts")
@@ -42,17 +50,16 @@ async def get_doubt(
     return await database.run_read_transaction(queries.get_doubt, user_id, doubt_id, now)
 
 
-@router.post("/doubts/{doubt_id}/claim")
-async def claim_doubt(
-    doubt_id: str, user_id: UserIdDep, database: DatabaseDep, now: NowDep
-) -> DoubtResponse:
-    return await database.run_write_transaction(claims.claim_doubt, user_id, doubt_id, now)
+@router.put("/doubts/{doubt_id}/bookmark", status_code=204)
+async def add_bookmark(doubt_id: str, user_id: UserIdDep, database: DatabaseDep) -> None:
+    await database.run_write_transaction(set_bookmark, user_id, doubt_id, is_bookmarked=True)
 
 
-@router.post("/doubts/{doubt_id}/solution")
-async def publish_solution(
-    doubt_id: str, body: SolutionRequest, user_id: UserIdDep, database: DatabaseDep, now: NowDep
-) -> DoubtResponse:
-    return await database.run_write_transaction(
-        solutions.publish_solution, user_id, doubt_id, body, now
-    )
+@router.delete("/doubts/{doubt_id}/bookmark", status_code=204)
+async def remove_bookmark(doubt_id: str, user_id: UserIdDep, database: DatabaseDep) -> None:
+    await database.run_write_transaction(set_bookmark, user_id, doubt_id, is_bookmarked=False)
+
+
+@router.get("/solution-blocks/{block_id}/strokes")
+async def get_strokes(block_id: str, user_id: UserIdDep, database: DatabaseDep) -> StrokesResponse:
+    return await database.run_read_transaction(solutions.get_strokes, user_id, block_id)

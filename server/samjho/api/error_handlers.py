@@ -7,28 +7,9 @@ from fastapi.responses import JSONResponse
 from pydantic.alias_generators import to_snake
 from starlette.exceptions import HTTPException
 
+from samjho.api.validation_messages import describe_validation_issue
 from samjho.core.errors import ApiError
 from samjho.schemas.base import ErrorResponse
-
-# Keyed by Pydantic error type. No message echoes the input, which may not be valid Unicode.
-VALIDATION_MESSAGES = {
-    "missing": "This is required.",
-    "string_too_short": "This can’t be empty.",
-    "string_too_long": "Use at most {max_length:,} characters.",
-    "string_unicode": "This has a broken character. Delete it and try again.",
-    "too_short": "Add at least {min_length}.",
-    "too_long": "Add at most {max_length}.",
-    "greater_than_equal": "This must be {ge} or more.",
-    "less_than_equal": "This must be {le} or less.",
-    "int_type": "This must be a whole number.",
-    "enum": "Choose {expected}.",
-    "literal_error": "Choose {expected}.",
-    "union_tag_invalid": "Choose one of {expected_tags}.",
-    "timezone_aware": "This time needs a time zone.",
-    "json_invalid": "The request isn’t valid JSON.",
-    "value_error": "{error}",
-}
-DEFAULT_VALIDATION_MESSAGE = "This isn’t valid."
 
 HTTP_ERRORS = {
     404: ErrorResponse(code="not_found", message="We couldn’t find that."),
@@ -50,7 +31,9 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
-        field_errors = {_get_field(issue): _describe_issue(issue) for issue in error.errors()}
+        field_errors = {
+            _get_field(issue): describe_validation_issue(issue) for issue in error.errors()
+        }
         field, cause = next(iter(field_errors.items()))
         message = f"{to_snake(field).replace('_', ' ').capitalize()}: {cause}"
         body = ErrorResponse(code="invalid_input", message=message, field_errors=field_errors)
@@ -65,8 +48,3 @@ def register_error_handlers(app: FastAPI) -> None:
 def _get_field(issue: Mapping[str, Any]) -> str:
     """Return the innermost field name of the location, skipping list indexes."""
     return next(part for part in reversed(issue["loc"]) if isinstance(part, str))
-
-
-def _describe_issue(issue: Mapping[str, Any]) -> str:
-    template = VALIDATION_MESSAGES.get(issue["type"], DEFAULT_VALIDATION_MESSAGE)
-    return template.format_map(issue.get("ctx", {}))

@@ -8,7 +8,9 @@ from samjho.api.dependencies import ContextDep, NowDep, UserIdDep
 from samjho.core.context import AppContext
 from samjho.core.file_storage import Variant
 from samjho.models.base import generate_id
+from samjho.models.media import MediaKind
 from samjho.schemas.media import UploadRequest, UploadResponse
+from samjho.services.media.audio import process_audio
 from samjho.services.media.downloads import authorize_download
 from samjho.services.media.images import process_image
 from samjho.services.media.uploads import authorize_upload, record_upload
@@ -29,8 +31,9 @@ async def upload_media(
     upload = await context.database.run_read_transaction(authorize_upload, user_id, body, now)
     if upload is not None:
         return upload
+    process_file = process_audio if body.kind is MediaKind.AUDIO else process_image
     file = await to_thread.run_sync(
-        process_image, body.file.file, limiter=context.media_decode_limiter
+        process_file, body.file.file, limiter=context.media_decode_limiter
     )
     media_id = generate_id()
     try:

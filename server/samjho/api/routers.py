@@ -1,4 +1,18 @@
-from samjho.api import account, auth, doubts, health, media, notifications, subjects
+from samjho.api import (
+    account,
+    analytics,
+    auth,
+    chats,
+    doubt_actions,
+    doubts,
+    health,
+    homework,
+    media,
+    moderation,
+    notifications,
+    subjects,
+)
+from samjho.api.socket import endpoint
 
 ROUTERS = [
     health.router,
@@ -7,5 +21,11 @@ ROUTERS = [
     subjects.router,
     media.router,
     doubts.router,
+    doubt_actions.router,
+    chats.router,
+    endpoint.router,
+    homework.router,
+    analytics.router,
     notifications.router,
+    moderation.router,
 ]

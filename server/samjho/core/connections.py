@@ -1,26 +1,63 @@
 import asyncio
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
+from enum import IntEnum
+
+from anyio import CancelScope
+
+from samjho.core.tokens import TokenClaims
+
+MAX_QUEUED_FRAME_COUNT = 1000
+
+
+class CloseCode(IntEnum):
+    TRY_AGAIN_LATER = 1013
+    UNAUTHORIZED = 4401
+
+
+class Connection:
+    """The outgoing side of one socket. Sending only enqueues, so a slow reader delays nobody."""
+
+    def __init__(self, claims: TokenClaims) -> None:
+        self.claims = claims
+        self.frames: asyncio.Queue[str] = asyncio.Queue(MAX_QUEUED_FRAME_COUNT)
+        # The socket's tasks run inside this scope.
+        self.cancel_scope = CancelScope()
+        self.close_code: CloseCode | None = None
+
+    def send_frame(self, frame: str) -> None:
+        if self.frames.full():
+            self.close(CloseCode.TRY_AGAIN_LATER)
+        else:
+            self.frames.put_nowait(frame)
+
+    def close(self, code: CloseCode) -> None:
+        self.close_code = code
+        self.cancel_scope.cancel()
 
 
 class ConnectionRegistry:
-    """The outgoing frame queue of every open socket, by user id."""
+    """The open sockets, by user id. Use it only on the event loop."""
 
     def __init__(self) -> None:
-        self._queues: dict[str, list[asyncio.Queue[str]]] = {}
+        self._connections: dict[str, list[Connection]] = {}
 
     @contextmanager
-    def register_connection(self, user_id: str) -> Iterator[asyncio.Queue[str]]:
-        queue: asyncio.Queue[str] = asyncio.Queue()
-        self._queues.setdefault(user_id, []).append(queue)
+    def register_connection(self, claims: TokenClaims) -> Iterator[Connection]:
+        connection = Connection(claims)
+        user_connections = self._connections.setdefault(claims.user_id, [])
+        user_connections.append(connection)
         try:
-            yield queue
+            yield connection
         finally:
-            self._queues[user_id].remove(queue)
-            if not self._queues[user_id]:
-                del self._queues[user_id]
+            user_connections.remove(connection)
+            if not user_connections:
+                del self._connections[claims.user_id]
+
+    def list_connections(self, user_id: str) -> list[Connection]:
+        return self._connections.get(user_id, [])
 
     def send_frame(self, user_ids: Iterable[str], frame: str) -> None:
         for user_id in user_ids:
-            for queue in self._queues.get(user_id, ()):
-                queue.put_nowait(frame)
+            for connection in self.list_connections(user_id):
+                connection.send_frame(frame)

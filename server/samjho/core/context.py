@@ -6,6 +6,7 @@ from samjho.core.clock import Clock
 from samjho.core.connections import ConnectionRegistry
 from samjho.core.database import Database
 from samjho.core.file_storage import FileStorage
+from samjho.core.google import GoogleVerifier
 from samjho.core.mailer import Mailer
 from samjho.core.settings import Settings
 
@@ -17,6 +18,7 @@ class AppContext:
     settings: Settings
     clock: Clock
     mailer: Mailer
+    google_verifier: GoogleVerifier
     database: Database
     connections: ConnectionRegistry
     file_storage: FileStorage

@@ -1,7 +1,9 @@
 import asyncio
+import logging
 import sqlite3
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager
 from pathlib import Path
 from typing import Concatenate, ParamSpec, TypeVar
 
@@ -12,13 +14,16 @@ from sqlalchemy.pool import ConnectionPoolEntry
 
 from samjho.core.connections import ConnectionRegistry
 from samjho.core.errors import ServiceUnavailableError
-from samjho.core.events import QueuedEvent, get_queued_events
+from samjho.core.events import get_queued_events
 
 P = ParamSpec("P")
 T = TypeVar("T")
 
 READ_CONNECTION_COUNT = 4
 BUSY_TIMEOUT_MILLISECONDS = 5000
+RETRYABLE_ERROR_CODES = {sqlite3.SQLITE_BUSY, sqlite3.SQLITE_FULL}
+
+logger = logging.getLogger(__name__)
 
 
 class Database:
@@ -36,17 +41,27 @@ class Database:
     async def run_read_transaction(
         self, function: Callable[Concatenate[Session, P], T], *args: P.args, **kwargs: P.kwargs
     ) -> T:
-        result, _ = await self._readers.run(lambda session: function(session, *args, **kwargs))
-        return result
+        def run_transaction() -> T:
+            with self._readers.begin_session() as session:
+                return function(session, *args, **kwargs)
+
+        return await asyncio.wrap_future(self._readers.executor.submit(run_transaction))
 
     async def run_write_transaction(
         self, function: Callable[Concatenate[Session, P], T], *args: P.args, **kwargs: P.kwargs
     ) -> T:
         """Commit the work of `function`, then send the socket events that it queued."""
-        result, events = await self._writer.run(lambda session: function(session, *args, **kwargs))
-        for queued_event in events:
-            self._connections.send_frame(queued_event.user_ids, queued_event.frame)
-        return result
+        loop = asyncio.get_running_loop()
+
+        def run_transaction() -> T:
+            with self._writer.begin_session() as session:
+                result = function(session, *args, **kwargs)
+            # Scheduled here, so that events keep commit order and outlive a cancelled caller.
+            for user_ids, frame in get_queued_events(session):
+                loop.call_soon_threadsafe(self._connections.send_frame, user_ids, frame)
+            return result
+
+        return await asyncio.wrap_future(self._writer.executor.submit(run_transaction))
 
     def close(self) -> None:
         self._readers.close()
@@ -57,34 +72,32 @@ class _TransactionPool:
     """`size` threads with one connection each."""
 
     def __init__(self, database_url: str, size: int, begin_statement: str) -> None:
-        self._executor = ThreadPoolExecutor(size, thread_name_prefix="database")
+        self.executor = ThreadPoolExecutor(size, thread_name_prefix="database")
         self._engine = create_sqlite_engine(
             database_url, pool_size=size, begin_statement=begin_statement, foreign_keys=True
         )
 
-    async def run(self, function: Callable[[Session], T]) -> tuple[T, list[QueuedEvent]]:
-        loop = asyncio.get_running_loop()
-        return await loop.run_in_executor(self._executor, self._run_transaction, function)
-
-    def close(self) -> None:
-        self._executor.shutdown()
-        self._engine.dispose()
-
-    def _run_transaction(self, function: Callable[[Session], T]) -> tuple[T, list[QueuedEvent]]:
+    @contextmanager
+    def begin_session(self) -> Iterator[Session]:
         try:
             with Session(self._engine, expire_on_commit=False) as session, session.begin():
-                return function(session), get_queued_events(session)
+                yield session
         except OperationalError as error:
-            if _is_lock_timeout(error):
+            if _is_retryable(error):
+                logger.error("Transaction failed: %s", error.orig)
                 raise ServiceUnavailableError(
                     "database_busy", "Samjho is busy right now. Try again in a moment."
                 ) from error
             raise
 
+    def close(self) -> None:
+        self.executor.shutdown()
+        self._engine.dispose()
 
-def _is_lock_timeout(error: OperationalError) -> bool:
+
+def _is_retryable(error: OperationalError) -> bool:
     cause = error.orig
-    return isinstance(cause, sqlite3.Error) and cause.sqlite_errorcode == sqlite3.SQLITE_BUSY
+    return isinstance(cause, sqlite3.Error) and cause.sqlite_errorcode in RETRYABLE_ERROR_CODES
 
 
 def create_sqlite_engine(

@@ -1,12 +1,11 @@
 from collections.abc import Iterable
-from dataclasses import dataclass
+from typing import NamedTuple
 
 from pydantic import BaseModel
 from sqlalchemy.orm import Session
 
 
-@dataclass(frozen=True)
-class QueuedEvent:
+class QueuedEvent(NamedTuple):
     user_ids: frozenset[str]
     frame: str
 

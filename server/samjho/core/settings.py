@@ -1,11 +1,18 @@
 from pathlib import Path
-from typing import Literal
+from typing import Annotated, Literal
 
-from pydantic import Field, SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import BeforeValidator, Field, SecretStr
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 ENVIRONMENT_PREFIX = "SAMJHO_"
 MIN_TOKEN_SECRET_LENGTH = 32
+
+
+def split_comma_separated(value: str | list[str]) -> list[str]:
+    return value.replace(",", " ").split() if isinstance(value, str) else value
+
+
+CommaSeparatedList = Annotated[list[str], NoDecode, BeforeValidator(split_comma_separated)]
 
 
 class DatabaseSettings(BaseSettings):
@@ -30,4 +37,6 @@ class Settings(DatabaseSettings):
     smtp_password: SecretStr | None = None
     mail_from: str = "Samjho <no-reply@localhost>"
     admin_email: str | None = None
+    google_client_ids: CommaSeparatedList = Field(default_factory=list)
     messages_per_minute: int = Field(default=60, ge=1)
+    trusted_proxies: CommaSeparatedList = Field(default=["127.0.0.1", "::1"])

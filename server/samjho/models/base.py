@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 from enum import StrEnum
 from typing import Any, ClassVar
 
-from sqlalchemy import Boolean, DateTime, Dialect, Enum, MetaData, TypeDecorator
+from sqlalchemy import Boolean, CheckConstraint, DateTime, Dialect, Enum, MetaData, TypeDecorator
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 from uuid_utils import uuid7
 
@@ -27,6 +27,14 @@ class UtcDateTime(TypeDecorator[datetime]):
     @property
     def python_type(self) -> type[datetime]:
         return datetime
+
+
+def build_time_checks(table_name: str, *column_names: str) -> list[CheckConstraint]:
+    """Refuse a console edit that would leave an unreadable time in one of `column_names`."""
+    return [
+        CheckConstraint(f"CAST({name} AS TEXT) LIKE '____-__-__%'", f"ck_{table_name}_{name}")
+        for name in column_names
+    ]
 
 
 class Base(DeclarativeBase):

@@ -1,9 +1,10 @@
 from datetime import datetime
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from samjho.models.base import Record
+from samjho.models.base import Record, build_time_checks
+from samjho.models.media import Media
 
 
 class Chat(Record):
@@ -21,6 +22,7 @@ class Message(Record):
         Index(None, "chat_id", "id"),
         Index(None, "chat_id", "read_at", "author_id"),
         Index(None, "author_id", "sent_at"),
+        *build_time_checks("messages", "hidden_at"),
     )
 
     chat_id: Mapped[str] = mapped_column(ForeignKey("chats.id"))
@@ -34,3 +36,5 @@ class Message(Record):
     read_at: Mapped[datetime | None]
     # Set by the admin.
     hidden_at: Mapped[datetime | None]
+
+    media: Mapped[Media | None] = relationship(lazy="raise")

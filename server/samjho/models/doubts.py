@@ -4,7 +4,7 @@ from enum import StrEnum
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from samjho.models.base import Base, Record
+from samjho.models.base import Base, Record, build_time_checks
 from samjho.models.subjects import Board
 from samjho.models.users import MAX_CLASS_LEVEL
 
@@ -31,6 +31,7 @@ class Doubt(Record):
         CheckConstraint(f"class_level BETWEEN 1 AND {MAX_CLASS_LEVEL}", "ck_doubts_class_level"),
         CheckConstraint(f"rating BETWEEN 1 AND {MAX_RATING}", "ck_doubts_rating"),
         CheckConstraint(f"reopen_count BETWEEN 0 AND {MAX_REOPEN_COUNT}", "ck_doubts_reopen_count"),
+        *build_time_checks("doubts", "claimed_at", "solved_at", "reopened_at"),
     )
 
     student_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
@@ -53,6 +54,8 @@ class Doubt(Record):
     rating: Mapped[int | None]
     rated_expert_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"), index=True)
     is_bookmarked: Mapped[bool] = mapped_column(default=False)
+    # The normalised subject, title, text and solution texts.
+    search_text: Mapped[str] = mapped_column(deferred=True)
 
     @property
     def claim_expires_at(self) -> datetime | None:
@@ -64,7 +67,7 @@ class Doubt(Record):
     def reopen_expires_at(self) -> datetime | None:
         if self.status is not DoubtStatus.SOLVED or self.solved_at is None:
             return None
-        return self.solved_at + REOPEN_WINDOW
+        return self.solved_at + REOPEN_WINDOW if self.reopen_count < MAX_REOPEN_COUNT else None
 
 
 class DoubtImage(Base):

@@ -1,9 +1,10 @@
 from datetime import datetime
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from samjho.models.base import Base, Record
+from samjho.models.base import Base, Record, build_time_checks
+from samjho.models.media import Media
 
 MAX_GRADE = 10
 
@@ -14,6 +15,7 @@ class Homework(Record):
         UniqueConstraint("expert_id", "client_id"),
         Index(None, "expert_id", "due_at"),
         Index(None, "student_id", "due_at"),
+        *build_time_checks("homework", "due_at"),
     )
 
     expert_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
@@ -53,6 +55,10 @@ class Submission(Record):
     feedback: Mapped[str | None]
     reviewed_at: Mapped[datetime | None]
 
+    images: Mapped[list["SubmissionImage"]] = relationship(
+        lazy="raise", order_by="SubmissionImage.position"
+    )
+
 
 class SubmissionImage(Base):
     __tablename__ = "submission_images"
@@ -62,3 +68,6 @@ class SubmissionImage(Base):
     media_id: Mapped[str] = mapped_column(ForeignKey("media.id"), index=True)
     # The reviewer's marked-up copy of `media_id`.
     marked_media_id: Mapped[str | None] = mapped_column(ForeignKey("media.id"), index=True)
+
+    media: Mapped[Media] = relationship(lazy="raise", foreign_keys=media_id)
+    marked_media: Mapped[Media | None] = relationship(lazy="raise", foreign_keys=marked_media_id)

@@ -4,7 +4,7 @@ from enum import StrEnum
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from samjho.models.base import Record
+from samjho.models.base import Record, build_time_checks
 
 
 class MediaKind(StrEnum):
@@ -19,6 +19,7 @@ class Media(Record):
         UniqueConstraint("owner_id", "client_id"),
         Index(None, "owner_id", "created_at"),
         Index(None, "is_attached", "created_at"),
+        *build_time_checks("media", "hidden_at"),
     )
 
     owner_id: Mapped[str] = mapped_column(ForeignKey("users.id"))

@@ -38,6 +38,7 @@ class Notification(Record):
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
         Index(None, "user_id", "is_read", "target_id"),
+        Index(None, "created_at"),
     )
 
     user_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
@@ -46,7 +47,10 @@ class Notification(Record):
     target_id: Mapped[str]
     actor_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"))
     body: Mapped[str]
+    # The number of events that this row stands for; above 1 only for `new_message`.
+    event_count: Mapped[int] = mapped_column(default=1)
     is_read: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]
+    emailed_at: Mapped[datetime | None]
 
     actor: Mapped[User | None] = relationship(lazy="raise", foreign_keys=actor_id)

@@ -4,7 +4,7 @@ from enum import StrEnum
 from sqlalchemy import CheckConstraint, ForeignKey, true
 from sqlalchemy.orm import Mapped, mapped_column
 
-from samjho.models.base import Base, Record
+from samjho.models.base import Base, Record, build_time_checks
 from samjho.models.subjects import Board
 
 MAX_CLASS_LEVEL = 12
@@ -31,6 +31,7 @@ class User(Record):
             " ELSE expert_status IS NULL OR expert_status = 'suspended' END",
             "ck_users_status_matches_role",
         ),
+        *build_time_checks("users", "deleted_at"),
     )
 
     email: Mapped[str | None] = mapped_column(unique=True)

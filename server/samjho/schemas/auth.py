@@ -9,6 +9,7 @@ from samjho.schemas.users import UserResponse
 
 MAX_EMAIL_LENGTH = 254
 MAX_PASTED_CODE_LENGTH = 32
+MAX_TOKEN_LENGTH = 4096
 
 
 def normalize_code(code: str) -> str:
@@ -33,6 +34,10 @@ class CodeRequest(ApiModel):
 class VerifyRequest(ApiModel):
     email: EmailAddress
     code: Annotated[str, Field(max_length=MAX_PASTED_CODE_LENGTH), AfterValidator(normalize_code)]
+
+
+class GoogleSignInRequest(ApiModel):
+    id_token: str = Field(min_length=1, max_length=MAX_TOKEN_LENGTH)
 
 
 class SignInResponse(ApiModel):

@@ -1,11 +1,29 @@
+from datetime import UTC, datetime
 from typing import Annotated, Generic, TypeVar
 
-from pydantic import BaseModel, ConfigDict, StringConstraints
+from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
 
 T = TypeVar("T")
 
+MAX_SEARCH_QUERY_LENGTH = 200
+SUPPORTED_YEARS = range(2000, 2200)
+
 Id = Annotated[str, StringConstraints(min_length=1, max_length=128)]
+
+
+def require_supported_year(value: datetime) -> datetime:
+    """Date arithmetic overflows near the limits of `datetime`."""
+    if value.year not in SUPPORTED_YEARS:
+        raise ValueError("Check the year of this date.")
+    return value
+
+
+Timestamp = Annotated[
+    AwareDatetime,
+    AfterValidator(require_supported_year),
+    AfterValidator(lambda value: value.astimezone(UTC)),
+]
 
 
 class ApiModel(BaseModel):

@@ -1,3 +1,5 @@
+from pydantic import Field
+
 from samjho.schemas.base import ApiModel
 
 
@@ -12,4 +14,5 @@ class CountsResponse(ApiModel):
     doubts: DoubtCounts
     max_assigned_doubts: int
     queued_doubts: int
+    open_homework: int = Field(description="To hand in for a student; to review for an expert.")
     unread_notifications: int

@@ -3,14 +3,15 @@ from enum import StrEnum
 
 from pydantic import Field
 
-from samjho.models.doubts import DoubtEventType, DoubtStatus
+from samjho.models.doubts import MAX_RATING, DoubtEventType, DoubtStatus
 from samjho.models.subjects import Board
-from samjho.schemas.base import ApiModel, Id, Page
-from samjho.schemas.media import ImageIds, ImageResponse
+from samjho.schemas.base import MAX_SEARCH_QUERY_LENGTH, ApiModel, Id, Page
+from samjho.schemas.media import MAX_VOICE_SECONDS, ImageIds, ImageResponse
 from samjho.schemas.solutions import SolutionResponse
 
 MAX_TITLE_LENGTH = 120
 MAX_TEXT_LENGTH = 2000
+MAX_REASON_LENGTH = 500
 
 
 class DoubtAction(StrEnum):
@@ -28,10 +29,23 @@ class DoubtRequest(ApiModel):
     title: str = Field(min_length=1, max_length=MAX_TITLE_LENGTH)
     text: str = Field(default="", max_length=MAX_TEXT_LENGTH)
     image_ids: ImageIds = Field(default_factory=list)
+    voice_id: Id | None = None
+    voice_seconds: int | None = Field(default=None, ge=1, le=MAX_VOICE_SECONDS)
+
+
+class ReasonRequest(ApiModel):
+    reason: str | None = Field(default=None, max_length=MAX_REASON_LENGTH)
+
+
+class RatingRequest(ApiModel):
+    rating: int = Field(ge=1, le=MAX_RATING, strict=True)
 
 
 class DoubtListQuery(ApiModel):
     status: DoubtStatus | None = None
+    search_query: str = Field(default="", max_length=MAX_SEARCH_QUERY_LENGTH)
+    is_bookmarked: bool | None = None
+    subject_id: Id | None = None
     client_id: Id | None = None
     cursor: str | None = None
 
@@ -71,6 +85,11 @@ class DoubtSummary(DoubtFields):
     subject_name: str
     image_ids: list[str]
     chat_id: str | None
+    unread_message_count: int
+    is_bookmarked: bool
+    queue_position: int | None = Field(
+        description="From 1, for the student's submitted doubt. Null if no expert covers it."
+    )
     allowed_actions: list[DoubtAction]
 
 
@@ -79,6 +98,7 @@ class DoubtEventResponse(ApiModel):
     type: DoubtEventType
     expert_name: str | None
     reason: str | None
+    chat_id: str | None = Field(description="The chat with that expert, if the caller may read it.")
     created_at: datetime
 
 

@@ -7,6 +7,7 @@ from samjho.models.media import MediaKind
 from samjho.schemas.base import ApiModel, Id
 
 MAX_IMAGE_COUNT = 5
+MAX_VOICE_SECONDS = 120
 
 ImageIds = Annotated[list[Id], Field(max_length=MAX_IMAGE_COUNT)]
 
@@ -15,6 +16,7 @@ class UploadRequest(ApiModel):
     file: UploadFile
     kind: MediaKind
     client_id: Id
+    source_media_id: Id | None = None
 
 
 class UploadResponse(ApiModel):
@@ -27,4 +29,5 @@ class ImageResponse(ApiModel):
     id: str
     width: int
     height: int
+    source_media_id: str | None
     is_available: bool

@@ -1,12 +1,17 @@
 from collections.abc import Iterable
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
 from samjho.core.errors import ConflictError, InvalidInputError
 from samjho.models.subjects import Board, Subject
 from samjho.models.users import ExpertBoard, ExpertStatus, ExpertSubject, Role, User
-from samjho.schemas.users import ProfileRequest, StudentProfileRequest, UserResponse
+from samjho.schemas.users import (
+    NotificationSettings,
+    ProfileRequest,
+    StudentProfileRequest,
+    UserResponse,
+)
 from samjho.services.authorization.accounts import require_not_suspended
 from samjho.services.masking import has_contact_details
 
@@ -39,6 +44,13 @@ def save_profile(session: Session, user_id: str, profile: ProfileRequest) -> Use
         _replace_subjects(session, user, set(profile.subjects))
         _replace_boards(session, user, set(profile.boards_served))
     return build_user_response(session, user)
+
+
+def save_notification_settings(
+    session: Session, user_id: str, settings: NotificationSettings
+) -> UserResponse:
+    session.execute(update(User).filter_by(id=user_id).values(dict(settings)))
+    return get_user(session, user_id)
 
 
 def build_user_response(session: Session, user: User) -> UserResponse:

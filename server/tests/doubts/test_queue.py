@@ -55,3 +55,19 @@ def test_next_page_skips_no_doubt_after_a_claim_on_the_first_page(factory, exper
 
 def test_malformed_cursor_is_refused(expert):
     assert expert.get("/queue", params={"cursor": "नहीं"}).status_code == 422
+
+
+def test_position_counts_open_doubts_of_the_same_subject_and_board(factory, student, expert):
+    factory.create_doubt(factory.create_student())
+    factory.create_doubt(factory.create_student(board="ICSE"))
+    factory.create_doubt(student, subjectId="maths")
+    factory.create_assigned_doubt(student, expert)
+
+    assert factory.create_doubt(student)["queuePosition"] == 2
+
+
+def test_doubt_that_no_approved_expert_covers_has_no_position(factory, student, expert):
+    factory.create_doubt(student)
+    factory.create_pending_expert(subjects=["maths"])
+
+    assert factory.create_doubt(student, subjectId="maths")["queuePosition"] is None

@@ -2,6 +2,8 @@ import pytest
 
 from tests.support.factory import build_solution_body, read_refusal
 
+STROKES_JSON = '{"version":1,"strokes":[]}'
+
 
 @pytest.fixture
 def doubt(factory, student, expert):
@@ -50,3 +52,37 @@ def test_invalid_blocks_are_refused(expert, doubt, blocks):
     response = expert.post(f"/doubts/{doubt['id']}/solution", build_solution_body(blocks=blocks))
 
     assert read_refusal(response) == (422, "invalid_input")
+
+
+def build_drawing_block(expert, strokes_json=STROKES_JSON):
+    return {"type": "drawing", "mediaId": expert.create_drawing(), "strokesJson": strokes_json}
+
+
+def test_strokes_are_served_apart_from_the_doubt(factory, student, expert, doubt):
+    solved = factory.publish_solution(expert, doubt, blocks=[build_drawing_block(expert)])
+    [block] = solved["solution"]["blocks"]
+
+    strokes = student.get_json(f"/solution-blocks/{block['id']}/strokes")
+
+    assert "strokesJson" not in block
+    assert strokes == {"strokesJson": STROKES_JSON}
+
+
+@pytest.mark.parametrize(
+    "strokes_json", ["{", f'"{"a" * 1024 * 1024}"'], ids=["broken", "oversized"]
+)
+def test_invalid_strokes_are_refused(expert, doubt, strokes_json):
+    body = build_solution_body(blocks=[build_drawing_block(expert, strokes_json)])
+
+    response = expert.post(f"/doubts/{doubt['id']}/solution", body)
+
+    assert list(response.json()["fieldErrors"]) == ["strokesJson"]
+
+
+def test_earlier_solution_stays_readable_after_a_reopen(factory, student, expert, doubt):
+    first = factory.publish_solution(expert, doubt)["solution"]
+    student.post(f"/doubts/{doubt['id']}/reopen")
+
+    solved_again = factory.publish_solution(expert, doubt)
+
+    assert solved_again["earlierSolutions"] == [first]

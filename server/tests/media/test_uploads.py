@@ -44,3 +44,9 @@ def test_download_supports_range_requests(student):
     response = student.get(f"/media/{student.create_image()}", headers={"Range": "bytes=0-1"})
 
     assert (response.status_code, response.content) == (206, b"\xff\xd8")
+
+
+def test_drawing_on_an_invisible_photo_is_refused(student, expert):
+    response = expert.upload_file(build_image(), "drawing", sourceMediaId=student.create_image())
+
+    assert response.status_code == 404

@@ -29,4 +29,6 @@ class FakeMailer:
         return [email for email in self.emails if email.recipient == recipient]
 
     def pop_code(self):
-        return re.search(r"\d{6}", self.emails.pop().body).group()
+        email = next(email for email in reversed(self.emails) if "code" in email.subject)
+        self.emails.remove(email)
+        return re.search(r"\d{6}", email.body).group()

@@ -1,4 +1,5 @@
 from io import BytesIO
+from pathlib import Path
 
 from PIL import Image
 
@@ -11,3 +12,12 @@ def encode_image(image, image_format="JPEG", **options):
 
 def build_image(size=(40, 30), image_format="JPEG"):
     return encode_image(Image.new("RGB", size, "navy"), image_format)
+
+
+def read_audio(name="m4a-brand.m4a"):
+    """Each file is silence, encoded by FFmpeg as its name describes."""
+    return (Path(__file__).parent / "audio" / name).read_bytes()
+
+
+def list_stored_files(settings):
+    return [path for path in settings.media_directory.rglob("*") if path.is_file()]

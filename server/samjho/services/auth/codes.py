@@ -63,6 +63,11 @@ def delete_code(session: Session, code_id: str) -> None:
     session.execute(delete(SignInCode).filter_by(id=code_id))
 
 
+def delete_expired_codes(session: Session, now: datetime) -> None:
+    """Delete the codes that no rate limit counts any more."""
+    session.execute(delete(SignInCode).where(SignInCode.created_at <= now - EMAIL_LIMIT.window))
+
+
 def verify_code(
     session: Session, request: VerifyRequest, secret: SecretStr, now: datetime
 ) -> SignInResponse | InvalidInputError:
@@ -83,7 +88,7 @@ def verify_code(
         hint = _describe_remaining_attempts(MAX_ATTEMPT_COUNT - code.failed_attempt_count)
         return _build_refusal("wrong_code", f"That code isn’t right. {hint}")
     code.used_at = now
-    user = get_or_create_user(session, request.email, now)
+    user = get_or_create_user(session, request.email, secret, now)
     return create_auth_session(session, user, secret, now)
 
 

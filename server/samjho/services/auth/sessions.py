@@ -4,9 +4,9 @@ from pydantic import SecretStr
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
-from samjho.core.errors import InvalidTokenError
-from samjho.core.tokens import TokenClaims, encode_token
-from samjho.models.auth import AuthSession
+from samjho.core.errors import ForbiddenError, InvalidTokenError
+from samjho.core.tokens import TokenClaims, compute_keyed_hash, encode_token
+from samjho.models.auth import AuthSession, SuspendedEmail
 from samjho.models.users import User
 from samjho.schemas.auth import SignInResponse
 from samjho.services.users import build_user_response
@@ -14,9 +14,12 @@ from samjho.services.users import build_user_response
 TOKEN_LIFETIME = timedelta(days=30)
 
 
-def get_or_create_user(session: Session, email: str, now: datetime) -> User:
+def get_or_create_user(session: Session, email: str, secret: SecretStr, now: datetime) -> User:
+    """Raises `ForbiddenError` if the last account of `email` was deleted while suspended."""
     user = session.scalar(select(User).filter_by(email=email))
     if user is None:
+        if session.get(SuspendedEmail, compute_keyed_hash(email, secret)):
+            raise ForbiddenError("email_suspended", "This email can’t be used on Samjho.")
         user = User(email=email, created_at=now)
         session.add(user)
         session.flush()
@@ -46,3 +49,7 @@ def require_auth_session(session: Session, claims: TokenClaims) -> None:
 
 def revoke_auth_session(session: Session, auth_session_id: str) -> None:
     session.execute(delete(AuthSession).filter_by(id=auth_session_id))
+
+
+def delete_expired_auth_sessions(session: Session, now: datetime) -> None:
+    session.execute(delete(AuthSession).where(AuthSession.expires_at <= now))

@@ -1,13 +1,13 @@
 """Visibility rules as SQL conditions, shared by single look-ups and lists."""
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, or_, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, exists, or_, select
 
 from samjho.models.chat import Chat, Message
 from samjho.models.doubts import Doubt, DoubtImage, DoubtStatus
 from samjho.models.homework import Homework, HomeworkImage, Submission, SubmissionImage
 from samjho.models.media import Media
 from samjho.models.solutions import Solution, SolutionBlock
-from samjho.models.users import ExpertBoard, ExpertSubject, UserBlock
+from samjho.models.users import ExpertBoard, ExpertStatus, ExpertSubject, User, UserBlock
 
 Condition = ColumnElement[bool]
 UserId = str | SQLColumnExpression[str]
@@ -37,6 +37,19 @@ def is_eligible_expert(expert_id: UserId) -> Condition:
     )
 
 
+def select_eligible_expert_ids() -> Select[str]:
+    """The approved experts who may claim the `Doubt`."""
+    return (
+        select(User.id)
+        .join(ExpertSubject)
+        .where(
+            ExpertSubject.subject_id == Doubt.subject_id,
+            User.expert_status == ExpertStatus.APPROVED,
+            is_eligible_expert(User.id),
+        )
+    )
+
+
 def is_doubt_in_queue(expert_id: UserId) -> Condition:
     return and_(Doubt.status == DoubtStatus.SUBMITTED, is_eligible_expert(expert_id))
 
@@ -54,6 +67,16 @@ def is_chat_visible(user_id: UserId) -> Condition:
 
 def is_homework_visible(user_id: UserId) -> Condition:
     return or_(Homework.student_id == user_id, Homework.expert_id == user_id)
+
+
+def is_user_visible(viewer_id: UserId) -> Condition:
+    """The viewer and the `User` ever shared a doubt, or the user has one in the viewer's queue."""
+    chats = select(Chat.id).join(Doubt)
+    return or_(
+        chats.where(Doubt.student_id == viewer_id, Chat.expert_id == User.id).exists(),
+        chats.where(Doubt.student_id == User.id, Chat.expert_id == viewer_id).exists(),
+        exists().where(Doubt.student_id == User.id, is_doubt_in_queue(viewer_id)),
+    )
 
 
 def is_media_visible(user_id: UserId) -> Condition:

@@ -13,6 +13,7 @@ from samjho.services.authorization.conditions import (
     is_eligible_expert,
     is_homework_visible,
     is_media_visible,
+    is_user_visible,
 )
 
 # Built once: constructing these statements takes longer than running them.
@@ -55,6 +56,13 @@ def get_visible_homework(session: Session, user: User, homework_id: str) -> Home
     if homework is None:
         raise NotFoundError("homework_not_found", "This homework is no longer available.")
     return homework
+
+
+def get_visible_user(session: Session, viewer: User, user_id: str) -> User:
+    user = session.scalar(select(User).where(User.id == user_id, is_user_visible(viewer.id)))
+    if user is None:
+        raise NotFoundError("user_not_found", "We couldn’t find that person.")
+    return user
 
 
 def get_visible_media(session: Session, user: User, media_id: str) -> Media:

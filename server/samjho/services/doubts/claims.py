@@ -51,6 +51,7 @@ def _assign_doubt(session: Session, expert: User, doubt: Doubt, now: datetime) -
     doubt.status = DoubtStatus.ASSIGNED
     doubt.expert_id = expert.id
     doubt.claimed_at = now
+    doubt.expiry_warned_at = None
     if not session.scalar(select(Chat.id).filter_by(doubt_id=doubt.id, expert_id=expert.id)):
         session.add(Chat(doubt_id=doubt.id, expert_id=expert.id))
     record_doubt_event(session, doubt, DoubtEventType.ASSIGNED, now)

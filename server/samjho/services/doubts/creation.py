@@ -13,6 +13,7 @@ from samjho.services.authorization.accounts import require_student
 from samjho.services.doubts.events import record_doubt_event
 from samjho.services.doubts.queries import count_doubts_by_status
 from samjho.services.doubts.responses import build_doubt_response
+from samjho.services.doubts.search import build_search_text
 from samjho.services.media.attachments import attach_media
 
 MAX_UNSOLVED_DOUBT_COUNT = 20
@@ -39,8 +40,10 @@ def _validate_request(session: Session, student: User, request: DoubtRequest) ->
         raise InvalidInputError(
             "unknown_subject", "Pick a subject that your board teaches.", field="subjectId"
         )
-    if not (request.text or request.image_ids):
-        raise InvalidInputError("empty_doubt", "Type your question or add a photo.", field="text")
+    if not (request.text or request.image_ids or request.voice_id):
+        raise InvalidInputError(
+            "empty_doubt", "Type your question, or add a photo or a voice note.", field="text"
+        )
     counts = count_doubts_by_status(session, student)
     if counts.submitted + counts.assigned >= MAX_UNSOLVED_DOUBT_COUNT:
         raise ConflictError(
@@ -52,6 +55,7 @@ def _validate_request(session: Session, student: User, request: DoubtRequest) ->
 
 def _insert_doubt(session: Session, student: User, request: DoubtRequest, now: datetime) -> Doubt:
     attach_media(session, student.id, request.image_ids, MediaKind.IMAGE, field="imageIds")
+    subject = session.get_one(Subject, request.subject_id)
     doubt = Doubt(
         student_id=student.id,
         client_id=request.client_id,
@@ -62,7 +66,14 @@ def _insert_doubt(session: Session, student: User, request: DoubtRequest, now: d
         text=request.text,
         status=DoubtStatus.SUBMITTED,
         created_at=now,
+        search_text=build_search_text([subject.name, request.title, request.text]),
     )
+    if request.voice_id:
+        [voice] = attach_media(
+            session, student.id, [request.voice_id], MediaKind.AUDIO, field="voiceId"
+        )
+        doubt.voice_id = voice.id
+        doubt.voice_seconds = request.voice_seconds or voice.duration_seconds
     session.add(doubt)
     session.flush()
     session.add_all(

@@ -1,15 +1,14 @@
 from datetime import datetime
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from samjho.core.events import queue_event
 from samjho.models.doubts import Doubt, DoubtEvent, DoubtEventType
 from samjho.models.notifications import NotificationTargetType, NotificationType
-from samjho.models.users import ExpertStatus, ExpertSubject, User
+from samjho.models.users import User
 from samjho.schemas.events import Resource, ResourceChangedEvent
-from samjho.services.authorization.conditions import is_eligible_expert
-from samjho.services.notifications import NotificationTarget, create_notification
+from samjho.services.authorization.conditions import select_eligible_expert_ids
+from samjho.services.notifications.creation import NotificationTarget, create_notification
 
 # These events neither add a doubt to the queue nor remove it.
 PARTICIPANT_ONLY_EVENTS = {DoubtEventType.SOLVED, DoubtEventType.REOPENED, DoubtEventType.RATED}
@@ -34,7 +33,7 @@ def record_doubt_event(
     )
     user_ids = [user_id for user_id in (doubt.student_id, doubt.expert_id) if user_id]
     if event_type not in PARTICIPANT_ONLY_EVENTS:
-        user_ids += _list_eligible_expert_ids(session, doubt)
+        user_ids += session.scalars(select_eligible_expert_ids().where(Doubt.id == doubt.id))
     queue_event(session, user_ids, ResourceChangedEvent(resource=Resource.DOUBT, id=doubt.id))
 
 
@@ -48,17 +47,3 @@ def notify_about_doubt(
 ) -> None:
     target = NotificationTarget(NotificationTargetType.DOUBT, doubt.id, doubt.title)
     create_notification(session, user_id, notification_type, target, now, actor)
-
-
-def _list_eligible_expert_ids(session: Session, doubt: Doubt) -> list[str]:
-    statement = (
-        select(User.id)
-        .join(ExpertSubject)
-        .join(Doubt, Doubt.subject_id == ExpertSubject.subject_id)
-        .where(
-            Doubt.id == doubt.id,
-            User.expert_status == ExpertStatus.APPROVED,
-            is_eligible_expert(User.id),
-        )
-    )
-    return list(session.scalars(statement))

@@ -11,6 +11,7 @@ from samjho.services.authorization.accounts import require_active_user
 from samjho.services.authorization.conditions import Condition
 from samjho.services.authorization.records import get_visible_doubt
 from samjho.services.doubts.responses import build_doubt_response
+from samjho.services.doubts.search import build_search_conditions
 from samjho.services.doubts.summaries import build_doubt_summaries
 from samjho.services.pagination import fetch_page
 
@@ -33,6 +34,13 @@ def list_doubts(session: Session, user_id: str, query: DoubtListQuery, now: date
     statement = select(Doubt).where(_is_participant(user))
     if query.status:
         statement = statement.where(Doubt.status == query.status)
+    if query.search_query:
+        statement = statement.where(*build_search_conditions(query.search_query))
+    if query.is_bookmarked is not None:
+        is_bookmarked = Doubt.is_bookmarked & (Doubt.student_id == user_id)
+        statement = statement.where(is_bookmarked if query.is_bookmarked else ~is_bookmarked)
+    if query.subject_id:
+        statement = statement.where(Doubt.subject_id == query.subject_id)
     if query.client_id:
         statement = statement.where(Doubt.client_id == query.client_id)
     doubts, next_cursor = fetch_page(

@@ -3,6 +3,7 @@ from datetime import datetime
 from sqlalchemy import select
 from sqlalchemy.orm import Session, joinedload
 
+from samjho.models.chat import Chat
 from samjho.models.doubts import Doubt, DoubtEvent, DoubtImage
 from samjho.models.media import Media
 from samjho.models.solutions import Solution, SolutionBlock
@@ -10,6 +11,7 @@ from samjho.models.users import User
 from samjho.schemas.doubts import DoubtEventResponse, DoubtResponse
 from samjho.schemas.media import ImageResponse
 from samjho.schemas.solutions import BlockResponse, SolutionResponse
+from samjho.services.authorization.conditions import is_chat_visible
 from samjho.services.doubts.summaries import build_doubt_summaries
 
 
@@ -23,7 +25,7 @@ def build_doubt_response(
         images=_list_images(session, doubt),
         solution=solutions[0] if solutions else None,
         earlier_solutions=solutions[1:],
-        timeline=_list_timeline(session, doubt),
+        timeline=_list_timeline(session, doubt, viewer),
     )
 
 
@@ -59,10 +61,13 @@ def _list_solutions_newest_first(session: Session, doubt: Doubt) -> list[Solutio
     ]
 
 
-def _list_timeline(session: Session, doubt: Doubt) -> list[DoubtEventResponse]:
+def _list_timeline(session: Session, doubt: Doubt, viewer: User) -> list[DoubtEventResponse]:
+    is_event_chat = (Chat.doubt_id == Doubt.id) & (Chat.expert_id == DoubtEvent.expert_id)
     rows = session.execute(
-        select(DoubtEvent, User.display_name)
-        .outerjoin(User)
+        select(DoubtEvent, User.display_name, Chat.id)
+        .join_from(DoubtEvent, Doubt)
+        .outerjoin(User, User.id == DoubtEvent.expert_id)
+        .outerjoin(Chat, is_event_chat & is_chat_visible(viewer.id))
         .where(DoubtEvent.doubt_id == doubt.id)
         .order_by(DoubtEvent.id)
     )
@@ -72,7 +77,8 @@ def _list_timeline(session: Session, doubt: Doubt) -> list[DoubtEventResponse]:
             type=event.type,
             expert_name=expert_name,
             reason=event.reason,
+            chat_id=chat_id,
             created_at=event.created_at,
         )
-        for event, expert_name in rows
+        for event, expert_name, chat_id in rows
     ]

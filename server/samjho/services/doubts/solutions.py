@@ -1,19 +1,21 @@
 from datetime import datetime
 
 from sqlalchemy import select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, undefer
 
-from samjho.core.errors import ConflictError
+from samjho.core.errors import ConflictError, NotFoundError
 from samjho.models.doubts import DoubtEventType, DoubtStatus
 from samjho.models.media import MediaKind
 from samjho.models.notifications import NotificationType
 from samjho.models.solutions import BlockType, Solution, SolutionBlock
-from samjho.schemas.doubts import DoubtResponse
-from samjho.schemas.solutions import BlockRequest, SolutionRequest, TextBlockRequest
-from samjho.services.authorization.accounts import require_expert
-from samjho.services.authorization.records import get_visible_doubt
+from samjho.schemas.doubts import DoubtAction, DoubtResponse
+from samjho.schemas.solutions import BlockRequest, SolutionRequest, StrokesResponse
+from samjho.services.authorization.accounts import require_active_user, require_expert
+from samjho.services.authorization.records import get_visible_doubt, get_visible_media
+from samjho.services.doubts.actions import require_allowed_action
 from samjho.services.doubts.events import notify_about_doubt, record_doubt_event
 from samjho.services.doubts.responses import build_doubt_response
+from samjho.services.doubts.search import build_search_text
 from samjho.services.media.attachments import attach_media
 
 
@@ -30,8 +32,7 @@ def publish_solution(
         return build_doubt_response(session, doubt, expert, now)
     if published_doubt_id is not None:
         raise ConflictError("client_id_reused", "This solution was published for another doubt.")
-    if doubt.status is not DoubtStatus.ASSIGNED:
-        raise ConflictError("doubt_not_assigned", "This doubt is no longer yours to solve.")
+    require_allowed_action(doubt, expert, DoubtAction.PUBLISH, now)
 
     blocks = [
         _build_block(session, expert_id, position, block)
@@ -48,6 +49,7 @@ def publish_solution(
     )
     doubt.status = DoubtStatus.SOLVED
     doubt.solved_at = now
+    doubt.search_text += build_search_text(block.text for block in blocks if block.text)
     record_doubt_event(session, doubt, DoubtEventType.SOLVED, now)
     notify_about_doubt(
         session, doubt.student_id, NotificationType.DOUBT_SOLVED, doubt, now, actor=expert
@@ -55,10 +57,26 @@ def publish_solution(
     return build_doubt_response(session, doubt, expert, now)
 
 
+def get_strokes(session: Session, user_id: str, block_id: str) -> StrokesResponse:
+    """Return the strokes of a drawing block. Raises `NotFoundError` if its image is unreadable."""
+    user = require_active_user(session, user_id)
+    block = session.get(SolutionBlock, block_id, options=[undefer(SolutionBlock.strokes_json)])
+    if block is None or block.media_id is None or block.strokes_json is None:
+        raise NotFoundError("drawing_not_found", "This drawing is no longer available.")
+    get_visible_media(session, user, block.media_id)
+    return StrokesResponse(strokes_json=block.strokes_json)
+
+
 def _build_block(
-    session: Session, expert_id: str, position: int, block: BlockRequest
+    session: Session, expert_id: str, position: int, request: BlockRequest
 ) -> SolutionBlock:
-    if isinstance(block, TextBlockRequest):
-        return SolutionBlock(position=position, type=BlockType.TEXT, text=block.text, media=None)
-    [media] = attach_media(session, expert_id, [block.media_id], MediaKind.IMAGE, field="blocks")
-    return SolutionBlock(position=position, type=BlockType.IMAGE, media=media)
+    block = SolutionBlock(position=position, type=BlockType(request.type), media=None)
+    if request.type == "text":
+        block.text = request.text
+    else:
+        [block.media] = attach_media(
+            session, expert_id, [request.media_id], MediaKind(request.type), field="blocks"
+        )
+    if request.type == "drawing":
+        block.strokes_json = request.strokes_json
+    return block

@@ -8,7 +8,9 @@ from samjho.models.chat import Chat
 from samjho.models.doubts import Doubt, DoubtImage
 from samjho.models.users import User
 from samjho.schemas.doubts import DoubtFields, DoubtSummary
+from samjho.services.chat.receipts import count_unread_messages
 from samjho.services.doubts.actions import list_allowed_actions
+from samjho.services.doubts.queue_positions import get_queue_positions
 from samjho.services.subjects import get_subject_names
 from samjho.services.users import get_display_names
 
@@ -23,6 +25,8 @@ def build_doubt_summaries(
     subject_names = get_subject_names(session)
     image_ids = _get_image_ids(session, doubt_ids)
     chat_ids = _get_current_chat_ids(session, doubt_ids)
+    unread_counts = count_unread_messages(session, viewer.id, list(chat_ids.values()))
+    queue_positions = get_queue_positions(session, viewer.id, doubt_ids)
     return [
         DoubtSummary(
             **dict(DoubtFields.model_validate(doubt)),
@@ -31,6 +35,9 @@ def build_doubt_summaries(
             subject_name=subject_names[doubt.subject_id],
             image_ids=image_ids[doubt.id],
             chat_id=chat_ids.get(doubt.id),
+            unread_message_count=unread_counts[chat_ids[doubt.id]] if doubt.id in chat_ids else 0,
+            is_bookmarked=doubt.is_bookmarked and doubt.student_id == viewer.id,
+            queue_position=queue_positions.get(doubt.id),
             allowed_actions=list_allowed_actions(doubt, viewer, now),
         )
         for doubt in doubts

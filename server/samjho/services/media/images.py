@@ -24,7 +24,7 @@ def process_image(file: BinaryIO) -> ProcessedFile:
 
     Raises `ContentTooLargeError` or `UnsupportedMediaError`.
     """
-    content = file.read(MAX_IMAGE_MEGABYTES * MEGABYTE + 1)
+    content = file.read()
     if len(content) > MAX_IMAGE_MEGABYTES * MEGABYTE:
         raise ContentTooLargeError(
             "image_too_large", f"That photo is over {MAX_IMAGE_MEGABYTES} MB."

@@ -3,9 +3,11 @@ from datetime import datetime, timedelta
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from samjho.models.media import Media
+from samjho.core.errors import InvalidInputError
+from samjho.models.media import Media, MediaKind
 from samjho.schemas.media import UploadRequest, UploadResponse
 from samjho.services.authorization.accounts import require_active_user
+from samjho.services.authorization.records import get_visible_media
 from samjho.services.media.processed_file import ProcessedFile
 from samjho.services.rate_limits import RateLimit, enforce_rate_limit
 
@@ -21,11 +23,17 @@ def authorize_upload(
     session: Session, owner_id: str, request: UploadRequest, now: datetime
 ) -> UploadResponse | None:
     """Return the earlier upload of `request.client_id`, or None if a new one may proceed."""
-    require_active_user(session, owner_id)
+    owner = require_active_user(session, owner_id)
     media = session.scalar(select(Media).filter_by(owner_id=owner_id, client_id=request.client_id))
     if media is not None:
         return _build_upload_response(media)
     enforce_rate_limit(session, UPLOAD_LIMIT, Media.owner_id == owner_id, now)
+    if request.source_media_id:
+        source = get_visible_media(session, owner, request.source_media_id)
+        if source.kind is not MediaKind.IMAGE or not source.is_attached:
+            raise InvalidInputError(
+                "invalid_source", "You can only draw on a shared photo.", field="sourceMediaId"
+            )
     return None
 
 
@@ -50,6 +58,7 @@ def record_upload(
         width=file.width,
         height=file.height,
         duration_seconds=file.duration_seconds,
+        source_media_id=request.source_media_id,
         created_at=now,
     )
     session.add(media)

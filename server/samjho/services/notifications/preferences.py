@@ -1,0 +1,15 @@
+from samjho.models.notifications import NotificationTargetType
+from samjho.models.users import User
+
+
+def is_category_enabled(user: User, target_type: NotificationTargetType) -> bool:
+    """Whether `user` wants banners and emails about `target_type`. The centre always fills."""
+    match target_type:
+        case NotificationTargetType.DOUBT:
+            return user.doubt_notifications_enabled
+        case NotificationTargetType.CHAT:
+            return user.chat_notifications_enabled
+        case NotificationTargetType.HOMEWORK:
+            return user.homework_notifications_enabled
+        case NotificationTargetType.ACCOUNT:
+            return True
