@@ -1,0 +1,13 @@
+import { type ClassValue, clsx } from "clsx";
+import { extendTailwindMerge } from "tailwind-merge";
+
+import { borderRadii, spacing } from "@/theme.config";
+
+const mergeTailwindClasses = extendTailwindMerge({
+  extend: { theme: { spacing: Object.keys(spacing), borderRadius: Object.keys(borderRadii) } },
+});
+
+/** Joins class names. Of two that set the same property, the later one wins. */
+export function mergeClasses(...values: ClassValue[]): string {
+  return mergeTailwindClasses(clsx(values));
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+
+import { Button } from "@/components/ui/button";
+import { LoadingPlaceholder } from "@/components/ui/loading-placeholder";
+import { ScrollBody } from "@/components/ui/scroll-body";
+import { StatusMessage } from "@/components/ui/status-message";
+import { isRefusal, toFailure } from "@/lib/domain/failure";
+
+export interface QueryState<Data> {
+  currentData?: Data;
+  error?: unknown;
+  isFetching: boolean;
+  refetch: () => PromiseLike<unknown>;
+}
+
+interface QueryProps<Data> {
+  query: QueryState<Data>;
+  /** Completes "We couldn’t load …". */
+  subject: string;
+}
+
+/** Renders `children` with the query's data, or else a screen body with its loading or error state. */
+export function QueryView<Data>({
+  query,
+  subject,
+  children,
+}: QueryProps<Data> & { children: (data: Data) => ReactNode }) {
+  const data = getVisibleData(query);
+  if (data !== undefined) return children(data);
+  return (
+    <ScrollBody>
+      <QueryFallback query={query} subject={subject} />
+    </ScrollBody>
+  );
+}
+
+/** Cached data stays through a network failure, but not once the server has refused access. */
+export function getVisibleData<Data>({ currentData, error }: QueryState<Data>): Data | undefined {
+  return isRefusal(error) ? undefined : currentData;
+}
+
+export function QueryFallback({ query, subject }: QueryProps<unknown>) {
+  if (query.error === undefined) return <LoadingPlaceholder />;
+  const { kind, message } = toFailure(query.error);
+  if (kind === "refusal")
+    return <StatusMessage icon="eye-off" title="Not available" message={message} />;
+  return (
+    <StatusMessage icon="cloud-offline" title={`We couldn’t load ${subject}`} message={message}>
+      <Button
+        label="Try again"
+        icon="refresh"
+        isBusy={query.isFetching}
+        onPress={() => void query.refetch()}
+      />
+    </StatusMessage>
+  );
+}

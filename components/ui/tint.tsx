@@ -1,0 +1,12 @@
+import { View } from "react-native";
+
+import { useTheme } from "@/hooks/use-theme";
+import type { ColorName } from "@/theme.config";
+
+/** Fills its parent with a faint wash of `color`. */
+export function Tint({ color }: { color: ColorName }) {
+  const { colors } = useTheme();
+  return (
+    <View className="absolute inset-0 opacity-[0.13]" style={{ backgroundColor: colors[color] }} />
+  );
+}
