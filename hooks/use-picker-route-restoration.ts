@@ -1,0 +1,24 @@
+import { CommonActions, useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
+import * as z from "zod";
+
+import { useAppStore } from "@/hooks/use-store";
+import { draftKeys } from "@/lib/domain/draft-keys";
+import { parseJson } from "@/lib/domain/json";
+import type { RootState } from "@/lib/store/types";
+
+const routeSchema = z.object({ name: z.string(), params: z.looseObject({}).optional() });
+
+/** Returns to the screen whose image picker was open when Android ended the app. */
+export function usePickerRouteRestoration(): void {
+  const store = useAppStore();
+  const navigation = useNavigation();
+  useEffect(() => {
+    const route = selectPickerRoute(store.getState());
+    if (route) navigation.dispatch(CommonActions.navigate(route.name, route.params));
+  }, [store, navigation]);
+}
+
+export function selectPickerRoute(state: RootState): z.infer<typeof routeSchema> | undefined {
+  return parseJson(state.drafts[draftKeys.pickerRoute], routeSchema);
+}
