@@ -1,0 +1,57 @@
+import type { ScreenProps } from "@/app/navigation/routes";
+import { BookmarkButton } from "@/components/doubt-detail/bookmark-button";
+import { DoubtFooter } from "@/components/doubt-detail/doubt-footer";
+import { DoubtMenu } from "@/components/doubt-detail/doubt-menu";
+import { PartnerCard } from "@/components/doubt-detail/partner-card";
+import { QuestionBody } from "@/components/doubt-detail/question-body";
+import { RatingCard } from "@/components/doubt-detail/rating-card";
+import { StageTracker } from "@/components/doubt-detail/stage-tracker";
+import { StatusNotice } from "@/components/doubt-detail/status-notice";
+import { Timeline } from "@/components/doubt-detail/timeline";
+import { SolutionList } from "@/components/solutions/solution-list";
+import { BackHeader } from "@/components/ui/header";
+import { getVisibleData, QueryView } from "@/components/ui/query-view";
+import { Screen } from "@/components/ui/screen";
+import { ScrollBody } from "@/components/ui/scroll-body";
+import { Text } from "@/components/ui/text";
+import { formatClassAndBoard } from "@/lib/domain/doubt-labels";
+import { api } from "@/lib/store/api/api";
+
+export function DoubtDetailScreen({ route }: ScreenProps<"DoubtDetail">) {
+  const query = api.useGetDoubtQuery({ doubtId: route.params.doubtId });
+  const loadedDoubt = getVisibleData(query);
+
+  return (
+    <Screen
+      header={
+        <BackHeader
+          title={loadedDoubt?.subjectName ?? "Doubt"}
+          caption={loadedDoubt && formatClassAndBoard(loadedDoubt)}
+        >
+          {loadedDoubt && <BookmarkButton doubt={loadedDoubt} />}
+          {loadedDoubt && <DoubtMenu doubt={loadedDoubt} />}
+        </BackHeader>
+      }
+    >
+      <QueryView query={query} subject="this doubt">
+        {(doubt) => (
+          <ScrollBody
+            key={doubt.id}
+            footer={doubt.status !== "cancelled" && <DoubtFooter doubt={doubt} />}
+          >
+            {doubt.status !== "cancelled" && <StageTracker doubt={doubt} />}
+            <StatusNotice doubt={doubt} />
+            <Text role="heading" variant="title" selectable>
+              {doubt.title}
+            </Text>
+            <QuestionBody doubt={doubt} />
+            <PartnerCard doubt={doubt} />
+            <SolutionList doubt={doubt} />
+            <RatingCard doubt={doubt} />
+            <Timeline doubt={doubt} />
+          </ScrollBody>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

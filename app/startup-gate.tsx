@@ -1,0 +1,43 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import { Inter_800ExtraBold } from "@expo-google-fonts/inter/800ExtraBold";
+import { useFonts } from "expo-font";
+import { hide, preventAutoHideAsync } from "expo-splash-screen";
+import { type PropsWithChildren, useEffect } from "react";
+
+import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
+import { useToastEffects } from "@/hooks/use-toast-effects";
+import { watchDeviceStatus } from "@/lib/store/device/device-status";
+import { restoreThemePreference } from "@/lib/store/device/theme-thunks";
+import { restoreSession } from "@/lib/store/session/session-thunks";
+
+void preventAutoHideAsync();
+
+/** Starts the app-wide effects, and keeps the splash screen until fonts and session are loaded. */
+export function StartupGate({ children }: PropsWithChildren) {
+  const dispatch = useAppDispatch();
+  const [areFontsLoaded, fontError] = useFonts({
+    Inter_400Regular,
+    Inter_600SemiBold,
+    Inter_700Bold,
+    Inter_800ExtraBold,
+    ...Ionicons.font,
+  });
+  const isSessionRestored = useAppSelector((state) => state.session.isRestored);
+  const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
+
+  useToastEffects();
+  useEffect(() => {
+    void dispatch(restoreThemePreference());
+    void dispatch(restoreSession());
+    return watchDeviceStatus(dispatch);
+  }, [dispatch]);
+
+  useEffect(() => {
+    if (isReady) hide();
+  }, [isReady]);
+
+  return isReady ? children : null;
+}

@@ -1,0 +1,98 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import { Avatar } from "@/components/ui/avatar";
+import { Card } from "@/components/ui/card";
+import { CardHeading } from "@/components/ui/card-heading";
+import { Field } from "@/components/ui/field";
+import { ModalHeader } from "@/components/ui/header";
+import { Icon } from "@/components/ui/icon";
+import { IconTile } from "@/components/ui/icon-tile";
+import { Modal } from "@/components/ui/modal";
+import { PagedList } from "@/components/ui/paged-list";
+import { Screen } from "@/components/ui/screen";
+import { SearchField } from "@/components/ui/search-field";
+import { StatusMessage } from "@/components/ui/status-message";
+import { useDebouncedValue } from "@/hooks/use-debounced-value";
+import { useDisclosure } from "@/hooks/use-disclosure";
+import { formatCount, joinDetails } from "@/lib/domain/text";
+import type { StudentResponse } from "@/lib/generated/types.gen";
+import { api } from "@/lib/store/api/api";
+
+interface StudentFieldProps {
+  /** Empty until a student is chosen. */
+  studentName: string;
+  error: string | undefined;
+  onSelect: (student: StudentResponse) => void;
+}
+
+export function StudentField({ studentName, error, onSelect }: StudentFieldProps) {
+  const picker = useDisclosure();
+
+  function selectStudent(student: StudentResponse) {
+    onSelect(student);
+    picker.close();
+  }
+
+  return (
+    <Field label="Student" error={error}>
+      <Card className="rounded-control py-2.5" onPress={picker.open}>
+        <CardHeading
+          title={studentName || "Choose a student"}
+          caption={studentName ? "Tap to change" : "From those you have helped"}
+          leading={
+            studentName ? (
+              <Avatar name={studentName} />
+            ) : (
+              <IconTile icon="person-add" color="accent" />
+            )
+          }
+          trailing={<Icon name="chevron-down" />}
+        />
+      </Card>
+      {picker.isOpen && <StudentPicker onSelect={selectStudent} onClose={picker.close} />}
+    </Field>
+  );
+}
+
+function StudentPicker({
+  onSelect,
+  onClose,
+}: Pick<StudentFieldProps, "onSelect"> & { onClose: () => void }) {
+  const [text, setText] = useState("");
+  const query = api.useListStudentPagesInfiniteQuery({
+    searchQuery: useDebouncedValue(text.trim()),
+  });
+  return (
+    <Modal label="Your students" onClose={onClose}>
+      <Screen header={<ModalHeader title="Your students" onClose={onClose} />}>
+        <View className="px-gutter py-1.5">
+          <SearchField label="Search by name" value={text} onChange={setText} />
+        </View>
+        <PagedList
+          query={query}
+          subject="your students"
+          renderItem={(student) => (
+            <Card onPress={() => onSelect(student)}>
+              <CardHeading
+                title={student.displayName}
+                caption={joinDetails(
+                  student.classLevel !== null && `Class ${student.classLevel}`,
+                  `${formatCount(student.solvedDoubtCount, "doubt")} solved`,
+                )}
+                leading={<Avatar name={student.displayName} />}
+              />
+            </Card>
+          )}
+          emptyState={
+            <StatusMessage
+              icon="search"
+              title="Nobody by that name"
+              message="Check the spelling, or try the first few letters."
+            />
+          }
+        />
+      </Screen>
+    </Modal>
+  );
+}

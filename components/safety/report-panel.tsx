@@ -1,0 +1,76 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
+import { useController, useForm } from "react-hook-form";
+
+import { Button } from "@/components/ui/button";
+import { Chip, ChipGroup } from "@/components/ui/chip";
+import { Field } from "@/components/ui/field";
+import { OfflineHint } from "@/components/ui/offline-hint";
+import { Text } from "@/components/ui/text";
+import { TextField } from "@/components/ui/text-field";
+import { useFormSubmit } from "@/hooks/use-form-submit";
+import { useSuccessToast } from "@/hooks/use-success-toast";
+import { reportFormSchema } from "@/lib/domain/forms/report-form";
+import { LIMITS } from "@/lib/domain/limits";
+import type { ReportReason, ReportTargetType } from "@/lib/generated/types.gen";
+import { zReportReason } from "@/lib/generated/zod.gen";
+import { api } from "@/lib/store/api/api";
+
+const REASON_LABELS: Record<ReportReason, string> = {
+  bullying: "Rude or bullying",
+  inappropriate: "Not right for school",
+  contact_details: "Wants to talk outside Samjho",
+  spam: "Spam",
+  other: "Something else",
+};
+
+interface ReportPanelProps {
+  title: string;
+  targetType: ReportTargetType;
+  targetId: string;
+  onClose: () => void;
+}
+
+export function ReportPanel({ title, targetType, targetId, onClose }: ReportPanelProps) {
+  const showSuccess = useSuccessToast();
+  const [createReport] = api.useCreateReportMutation();
+  const [clientId] = useState(randomUUID);
+  const form = useForm({ defaultValues: { note: "" }, resolver: zodResolver(reportFormSchema) });
+  const { field, fieldState } = useController({ control: form.control, name: "reason" });
+  const submit = useFormSubmit(form, async (values) => {
+    await createReport({ reportRequest: { ...values, clientId, targetType, targetId } }).unwrap();
+    showSuccess("Thanks for telling us. We’ll look into it.");
+    onClose();
+  });
+
+  return (
+    <>
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      <Text color="muted">Only the Samjho team sees this. The other person isn’t told.</Text>
+      <Field label="What’s wrong?" error={fieldState.error?.message}>
+        <ChipGroup>
+          {zReportReason.options.map((reason) => (
+            <Chip
+              key={reason}
+              label={REASON_LABELS[reason]}
+              isSelected={reason === field.value}
+              onPress={() => field.onChange(reason)}
+            />
+          ))}
+        </ChipGroup>
+      </Field>
+      <TextField
+        control={form.control}
+        name="note"
+        label="Tell us more (optional)"
+        multiline
+        characterLimit={LIMITS.reportNoteLength}
+      />
+      <OfflineHint action="send a report" />
+      <Button label="Send report" needsConnection isBusy={submit.isBusy} onPress={submit.run} />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { SubjectChip } from "@/components/subjects/subject-chip";
+import { SubjectSheet } from "@/components/subjects/subject-sheet";
+import { Chip, ChipGroup } from "@/components/ui/chip";
+import { Field } from "@/components/ui/field";
+import { useDisclosure } from "@/hooks/use-disclosure";
+import { useSubjects } from "@/hooks/use-subjects";
+
+const SHORTCUT_COUNT = 2;
+
+interface SubjectFieldProps {
+  value: string;
+  /** The first of these get a chip of their own. */
+  suggestedIds: string[];
+  error: string | undefined;
+  onChange: (subjectId: string) => void;
+}
+
+export function SubjectField({ value, suggestedIds, error, onChange }: SubjectFieldProps) {
+  const sheet = useDisclosure();
+  const shortcutIds = [...new Set(suggestedIds)].slice(0, SHORTCUT_COUNT);
+  const subjects = useSubjects(
+    shortcutIds.includes(value) ? shortcutIds : [value, ...shortcutIds],
+  ).slice(0, SHORTCUT_COUNT);
+
+  function selectSubject(subjectId: string) {
+    onChange(subjectId);
+    sheet.close();
+  }
+
+  return (
+    <Field label="Subject" error={error}>
+      <ChipGroup>
+        {subjects.map((subject) => (
+          <SubjectChip
+            key={subject.id}
+            subject={subject}
+            isSelected={subject.id === value}
+            onSelect={onChange}
+          />
+        ))}
+        <Chip role="button" label="All subjects" trailingIcon="chevron-down" onPress={sheet.open} />
+      </ChipGroup>
+      {sheet.isOpen && (
+        <SubjectSheet
+          role="radio"
+          selectedIds={[value]}
+          onSelect={selectSubject}
+          onClose={sheet.close}
+        />
+      )}
+    </Field>
+  );
+}

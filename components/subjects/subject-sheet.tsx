@@ -1,0 +1,59 @@
+import { type PropsWithChildren, useState } from "react";
+
+import { SubjectChip } from "@/components/subjects/subject-chip";
+import { ChipGroup } from "@/components/ui/chip";
+import { QueryFallback } from "@/components/ui/query-view";
+import { SearchField } from "@/components/ui/search-field";
+import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { useCurrentUser } from "@/hooks/use-current-user";
+import { matchesSearch } from "@/lib/domain/text";
+import { api } from "@/lib/store/api/api";
+
+interface SubjectSheetProps extends PropsWithChildren {
+  role: "radio" | "checkbox";
+  selectedIds: string[];
+  onSelect: (subjectId: string) => void;
+  onClose: () => void;
+}
+
+/** Lists the subjects of a student's board, or every subject for an expert. */
+export function SubjectSheet({
+  role,
+  selectedIds,
+  onSelect,
+  onClose,
+  children,
+}: SubjectSheetProps) {
+  const { board } = useCurrentUser();
+  const query = api.useListSubjectsQuery();
+  const [searchQuery, setSearchQuery] = useState("");
+  const subjects = query.data?.items.filter(
+    ({ name, boards }) => (!board || boards.includes(board)) && matchesSearch(name, searchQuery),
+  );
+
+  return (
+    <Sheet label="Subjects" onClose={onClose}>
+      <Text role="heading" variant="title">
+        Subjects
+      </Text>
+      <SearchField label="Search subjects" value={searchQuery} onChange={setSearchQuery} />
+      {!subjects && <QueryFallback query={query} subject="the subjects" />}
+      {subjects?.length === 0 && (
+        <Text color="muted">No subject has that name. Try a shorter word.</Text>
+      )}
+      <ChipGroup>
+        {subjects?.map((subject) => (
+          <SubjectChip
+            key={subject.id}
+            role={role}
+            subject={subject}
+            isSelected={selectedIds.includes(subject.id)}
+            onSelect={onSelect}
+          />
+        ))}
+      </ChipGroup>
+      {children}
+    </Sheet>
+  );
+}
