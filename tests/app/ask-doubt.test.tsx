@@ -1,0 +1,190 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import {
+  advanceTime,
+  pressControls,
+  renderApp,
+  restartApp,
+  setOnline,
+  typeText,
+} from "@/tests/support/render-app";
+import { createSignedInDevice, type TestDevice } from "@/tests/support/test-device";
+
+const TITLE = "Why sin θ?";
+const LIMIT_REFUSAL = {
+  code: "unsolved_limit_reached",
+  message: "You have 20 unsolved doubts.",
+  fieldErrors: null,
+};
+
+let device: TestDevice;
+
+beforeEach(async () => {
+  device = await createSignedInDevice();
+  await renderApp(device);
+  await pressControls("+ Ask", "Physics");
+  await typeText("Title", TITLE);
+  await typeText("Your question", "x + 1");
+});
+
+const countPhotos = () => screen.queryAllByLabelText(/^Crop photo \d/).length;
+
+describe("submitting", () => {
+  it("needs text, a photo or a voice note", async () => {
+    await typeText("Your question", "  ");
+
+    await pressControls("Submit doubt");
+
+    expect(
+      screen.getByText("Type your question, or add a photo or a voice note."),
+    ).toBeOnTheScreen();
+  });
+
+  it("creates one doubt for three presses during a slow response", async () => {
+    device.server.delayMs = 2_000;
+
+    for (let count = 0; count < 3; count++) fireEvent.press(screen.getByText("Submit doubt"));
+    await advanceTime(10_000);
+
+    expect(device.server.listBodies("POST /doubts")).toHaveLength(1);
+  });
+
+  it("keeps the form and shows the reason when the server refuses", async () => {
+    device.server.injectFault("POST /doubts", [409, LIMIT_REFUSAL]);
+
+    await pressControls("Submit doubt");
+
+    expect(screen.getByText(LIMIT_REFUSAL.message)).toBeOnTheScreen();
+    expect(screen.getByLabelText("Title")).toHaveDisplayValue(TITLE);
+  });
+
+  it("keeps a refused doubt as the draft and not in the outbox", async () => {
+    device.server.injectFault("POST /doubts", [409, LIMIT_REFUSAL]);
+    await pressControls("Submit doubt");
+
+    await restartApp(device);
+
+    expect(screen.queryByText("Not sent yet")).toBeNull();
+    await pressControls("+ Ask");
+    expect(screen.getByLabelText("Title")).toHaveDisplayValue(TITLE);
+  });
+
+  it("keeps the form and asks for space when the outbox cannot be stored", async () => {
+    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error("database or disk is full"));
+
+    await pressControls("Submit doubt");
+
+    expect(screen.getByText(/Free up some space/)).toBeOnTheScreen();
+    expect(screen.getByLabelText("Title")).toHaveDisplayValue(TITLE);
+  });
+
+  it("starts the next doubt with an empty form", async () => {
+    await pressControls("Submit doubt", "Back", "+ Ask");
+
+    expect(screen.getByLabelText("Title")).toHaveDisplayValue("");
+  });
+
+  it("turns a queued doubt into the real one when the network returns", async () => {
+    await setOnline(false);
+    await pressControls("Submit doubt");
+
+    await setOnline(true);
+
+    expect(screen.getByText("Timeline")).toBeOnTheScreen();
+  });
+
+  it("sends a queued doubt as it was edited", async () => {
+    await setOnline(false);
+    await pressControls("Submit doubt", "Edit");
+    await typeText("Title", "Edited title");
+    await pressControls("Submit doubt");
+
+    await setOnline(true);
+
+    expect(device.server.listBodies("POST /doubts")).toMatchObject([{ title: "Edited title" }]);
+  });
+
+  it("never sends a discarded doubt", async () => {
+    await setOnline(false);
+    await pressControls("Submit doubt", "Discard", "Yes, discard it");
+
+    await setOnline(true);
+
+    expect(device.server.doubts.size).toBe(0);
+  });
+
+  it("sends the doubt as soon as its failed photo is retried", async () => {
+    device.server.injectFault("POST /media", "unreachable", 1);
+    await pressControls("Gallery", "Submit doubt");
+
+    await pressControls("Retry upload");
+
+    expect(device.server.doubts.size).toBe(1);
+  });
+});
+
+describe("photos", () => {
+  it("falls back to the gallery when the camera is denied", async () => {
+    device.imagePicker.takePhoto.mockResolvedValue("unavailable");
+
+    await pressControls("Camera");
+
+    expect(countPhotos()).toBe(1);
+  });
+
+  it("keeps five of six photos and says so", async () => {
+    device.imagePicker.pickFromGallery.mockResolvedValue(
+      Array<string>(6).fill("file:///cache/a.jpg"),
+    );
+
+    await pressControls("Gallery");
+
+    expect(countPhotos()).toBe(5);
+    expect(screen.getByText("There was room for only 5 photos.")).toBeOnTheScreen();
+  });
+
+  it("keeps the other photos when one cannot be opened", async () => {
+    device.imagePicker.pickFromGallery.mockResolvedValue(["file:///bad.jpg", "file:///good.jpg"]);
+    device.imageEditor.editImage.mockRejectedValueOnce(new Error("Decoding failed"));
+
+    await pressControls("Gallery");
+
+    expect(countPhotos()).toBe(1);
+  });
+
+  it("asks for space when a photo cannot be stored", async () => {
+    device.fileStore.isFull = true;
+
+    await pressControls("Gallery");
+
+    expect(screen.getByText(/Free up some space/)).toBeOnTheScreen();
+  });
+
+  it("returns with the text and one new photo after Android ends the app behind the camera", async () => {
+    device.imagePicker.takePhoto.mockReturnValue(new Promise(() => undefined));
+    await pressControls("Close", "Ask with the camera");
+    device.imagePicker.takePendingResult.mockResolvedValueOnce(["file:///cache/camera.jpg"]);
+
+    await restartApp(device);
+
+    expect(screen.getByLabelText("Title")).toHaveDisplayValue(TITLE);
+    expect(countPhotos()).toBe(1);
+  });
+});
+
+it("offers only the subjects of the student's board", async () => {
+  await pressControls("All subjects");
+
+  expect(screen.queryByText("Spanish")).toBeNull();
+});
+
+it("inserts maths symbols at the cursor", async () => {
+  fireEvent(screen.getByLabelText("Your question"), "selectionChange", {
+    nativeEvent: { selection: { start: 1, end: 1 } },
+  });
+
+  await pressControls("Maths symbols", "a²", "θ");
+
+  expect(screen.getByLabelText("Your question")).toHaveDisplayValue("x²θ + 1");
+});
