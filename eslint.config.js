@@ -70,4 +70,10 @@ module.exports = defineConfig([
     },
   },
   { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
+  {
+    files: ["tests/**/*.js"],
+    languageOptions: {
+      globals: { jest: "readonly", beforeEach: "readonly", afterEach: "readonly" },
+    },
+  },
 ]);

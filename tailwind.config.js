@@ -6,7 +6,7 @@ const colors = Object.keys(themeColors.light).map((name) => [
 ]);
 
 module.exports = {
-  content: { relative: true, files: ["./{app,components}/**/*.tsx", "./dev/**/*.tsx"] },
+  content: { relative: true, files: ["./{app,components}/**/*.{ts,tsx}", "./dev/**/*.tsx"] },
   presets: [require("nativewind/preset")],
   darkMode: "class",
   theme: {

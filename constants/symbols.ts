@@ -3,8 +3,14 @@ export interface SymbolGroup {
   keys: { label: string; text: string }[];
 }
 
+/** Alone, these are too small to read, so their keys show them on a letter. */
+const SCRIPT_PATTERN = /[²³¹ˣ⁰-ₜ]/;
+
 function buildGroup(name: string, symbols: string): SymbolGroup {
-  return { name, keys: symbols.split(" ").map((symbol) => ({ label: symbol, text: symbol })) };
+  const keys = symbols
+    .split(" ")
+    .map((text) => ({ label: SCRIPT_PATTERN.test(text) ? `a${text}` : text, text }));
+  return { name, keys };
 }
 
 export const SYMBOL_GROUPS = [

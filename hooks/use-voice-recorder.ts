@@ -3,7 +3,7 @@ import {
   requestRecordingPermissionsAsync,
   useAudioRecorder,
 } from "expo-audio";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { AppState } from "react-native";
 
 import { useAction } from "@/hooks/use-action";
@@ -39,6 +39,7 @@ export function useVoiceRecorder({ onRecorded, onPermissionDenied }: VoiceRecord
   const { system } = useServices();
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
   const [progress, setProgress] = useState<RecordingProgress | null>(null);
+  const recordedSeconds = useRef(0);
 
   const start = useAction(async () => {
     const permission = await requestRecordingPermissionsAsync();
@@ -50,6 +51,7 @@ export function useVoiceRecorder({ onRecorded, onPermissionDenied }: VoiceRecord
     // Without the options, iOS overwrites the previous recording's file.
     await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
     recorder.record({ forDuration: LIMITS.voiceSeconds });
+    recordedSeconds.current = 0;
     setProgress({ seconds: 0, levels: [], isInterrupted: false });
   });
 
@@ -59,7 +61,7 @@ export function useVoiceRecorder({ onRecorded, onPermissionDenied }: VoiceRecord
     try {
       await setAudioMode("playback");
       if (hasError || !url) throw new FailureError(RECORDING_FAILURE);
-      onRecorded(await dispatch(saveVoiceNote(url, progress.seconds)));
+      onRecorded(await dispatch(saveVoiceNote(url, recordedSeconds.current)));
     } finally {
       setProgress(null);
     }
@@ -82,13 +84,18 @@ export function useVoiceRecorder({ onRecorded, onPermissionDenied }: VoiceRecord
 
   const pollRecorder = useEffectEvent(() => {
     const status = recorder.getStatus();
-    const seconds = status.durationMillis / 1000;
+    // The duration reads 0 once the recorder has stopped itself.
+    const seconds = clamp(
+      status.durationMillis / 1000,
+      recordedSeconds.current,
+      LIMITS.voiceSeconds,
+    );
+    recordedSeconds.current = seconds;
     const level = clamp(1 - (status.metering ?? SILENCE_DECIBELS) / SILENCE_DECIBELS, 0, 1);
     setProgress(
       (previous) =>
         previous && {
-          // The duration reads 0 once the recorder has stopped itself.
-          seconds: clamp(seconds, previous.seconds, LIMITS.voiceSeconds),
+          seconds,
           levels: [...previous.levels, level].slice(-LEVEL_COUNT),
           isInterrupted: !status.isRecording,
         },

@@ -53,7 +53,7 @@ function MetricCard({ label, value, ...iconStyle }: MetricCardProps) {
       accessible
       role="img"
       aria-label={`${label}: ${value ?? "no data"}`}
-      className="grow basis-40"
+      className="grow basis-36"
     >
       <Card className="grow flex-row items-center gap-2 p-2.5">
         <IconTile {...iconStyle} />

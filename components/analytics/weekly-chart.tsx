@@ -35,7 +35,8 @@ export function WeeklyChart({ weekStarts, counts }: { weekStarts: string[]; coun
           <Pill label={`${increase} more this week`} tone="success" icon="trending-up" />
         )}
       </View>
-      <View onLayout={handleLayout} style={{ height: CHART_HEIGHT }}>
+      {/* The margin takes back the space that the chart reserves for its hidden axis. */}
+      <View className="-ml-7 -mr-3" onLayout={handleLayout} style={{ height: CHART_HEIGHT }}>
         {size && (
           <BarChart
             accessibilityLabel={`Doubts solved, ${description}`}
@@ -46,8 +47,8 @@ export function WeeklyChart({ weekStarts, counts }: { weekStarts: string[]; coun
             height={CHART_HEIGHT}
             yDomain={[0, Math.max(...counts) * HEADROOM_FACTOR]}
             theme={{
-              background: colors.surface,
-              plotBackground: colors.surface,
+              background: "transparent",
+              plotBackground: "transparent",
               text: colors.foreground,
               mutedText: colors.muted,
               typography: { fontFamily: fontFamilies.semibold },

@@ -88,6 +88,15 @@ export function MessageList({ chatId }: { chatId: string }) {
       data={rows}
       keyExtractor={(row) => ("id" in row ? row.id : row.clientId)}
       renderItem={({ item, index }) => renderRow(item, rows[index + 1])}
+      ListEmptyComponent={
+        query.currentData && (
+          <View className="py-4">
+            <Text color="muted" className="text-center">
+              No messages yet. Say hello!
+            </Text>
+          </View>
+        )
+      }
       ListHeaderComponent={TypingIndicator}
       ListFooterComponent={renderHistoryStart()}
       onEndReached={() => {

@@ -1,17 +1,19 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useForm } from "react-hook-form";
 
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
+import { useDraftForm } from "@/hooks/use-draft-form";
 import { useFormSubmit } from "@/hooks/use-form-submit";
 import { useSuccessToast } from "@/hooks/use-success-toast";
-import { reasonFormSchema } from "@/lib/domain/forms/doubt-form";
+import { draftKeys } from "@/lib/domain/draft-keys";
+import { reasonDraftSchema, reasonFormSchema } from "@/lib/domain/forms/doubt-form";
 import { LIMITS } from "@/lib/domain/limits";
 import type { ReasonRequest } from "@/lib/generated/types.gen";
 
 interface ReasonSheetProps {
+  doubtId: string;
   title: string;
   message: string;
   confirmLabel: string;
@@ -21,6 +23,7 @@ interface ReasonSheetProps {
 }
 
 export function ReasonSheet({
+  doubtId,
   title,
   message,
   confirmLabel,
@@ -29,9 +32,15 @@ export function ReasonSheet({
   onClose,
 }: ReasonSheetProps) {
   const showSuccess = useSuccessToast();
-  const form = useForm({ defaultValues: { reason: "" }, resolver: zodResolver(reasonFormSchema) });
+  const { form, draft } = useDraftForm({
+    draftKey: draftKeys.forReason(doubtId),
+    draftSchema: reasonDraftSchema,
+    defaultValues: { reason: "" },
+    resolver: zodResolver(reasonFormSchema),
+  });
   const submit = useFormSubmit(form, async (request) => {
     await onConfirm(request);
+    draft.clear();
     showSuccess(successMessage);
     onClose();
   });

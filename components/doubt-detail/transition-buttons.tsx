@@ -73,6 +73,7 @@ export function ReleaseButton({ doubtId }: TransitionButtonProps) {
       />
       {sheet.isOpen && (
         <ReasonSheet
+          doubtId={doubtId}
           title="Release this doubt?"
           message="It goes back to the queue and you lose the chat. The student sees your reason."
           confirmLabel="Release doubt"
@@ -99,6 +100,7 @@ export function ReopenButton({ doubtId }: TransitionButtonProps) {
       />
       {sheet.isOpen && (
         <ReasonSheet
+          doubtId={doubtId}
           title="Still stuck?"
           message="Tell your expert which step doesn’t make sense. You can reopen a doubt twice."
           confirmLabel="Reopen doubt"

@@ -10,12 +10,12 @@ import { Pill } from "@/components/ui/pill";
 import { useAppSelector } from "@/hooks/use-store";
 import { formatClassAndBoard } from "@/lib/domain/doubt-labels";
 import { draftKeys } from "@/lib/domain/draft-keys";
-import { joinDetails } from "@/lib/domain/text";
+import { getShortName, joinDetails } from "@/lib/domain/text";
 import type { DoubtSummary } from "@/lib/generated/types.gen";
 
 export const ExpertDoubtCard = memo(function ExpertDoubtCard({ doubt }: { doubt: DoubtSummary }) {
   const { claimExpiresAt, rating } = doubt;
-  const caption = joinDetails(doubt.studentName, formatClassAndBoard(doubt));
+  const caption = joinDetails(getShortName(doubt.studentName), formatClassAndBoard(doubt));
   if (claimExpiresAt === null) {
     return (
       <DoubtCard

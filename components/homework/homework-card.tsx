@@ -32,7 +32,7 @@ export const HomeworkCard = memo(function HomeworkCard({
         caption={caption}
         leading={<SubjectTile subjectId={homework.subjectId} />}
       />
-      <View className="flex-row items-center justify-between gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
         <HomeworkStatusPill homework={homework} />
         {homework.grade === null ? (
           <IconCaption icon="calendar-outline" text={describeTiming(homework, now)} />

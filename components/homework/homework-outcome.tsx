@@ -10,6 +10,9 @@ import { useNow } from "@/hooks/use-now";
 import { describeTiming } from "@/lib/domain/homework-labels";
 import type { HomeworkResponse } from "@/lib/generated/types.gen";
 
+/** Longer feedback gets the full width instead of the space beside the ring. */
+const MAX_INLINE_FEEDBACK_LENGTH = 120;
+
 /** The grade and feedback, or the status while there are none. */
 export function HomeworkOutcome({ homework }: { homework: HomeworkResponse }) {
   const now = useNow();
@@ -29,16 +32,21 @@ export function HomeworkOutcome({ homework }: { homework: HomeworkResponse }) {
       </Card>
     );
   }
-  const feedback = homework.submissions[0]?.feedback;
+  const feedback = homework.submissions[0]?.feedback ?? "";
+  const feedbackText = feedback !== "" && <Text selectable>{feedback}</Text>;
+  const isInline = feedback.length <= MAX_INLINE_FEEDBACK_LENGTH;
   return (
-    <Card className="flex-row gap-4">
-      <GradeRing grade={homework.grade} />
-      <View className="flex-1 justify-center gap-1.5">
-        <View className="flex-row">
-          <HomeworkStatusPill homework={homework} />
+    <Card>
+      <View className="flex-row gap-4">
+        <GradeRing grade={homework.grade} />
+        <View className="flex-1 justify-center gap-1.5">
+          <View className="flex-row">
+            <HomeworkStatusPill homework={homework} />
+          </View>
+          {isInline && feedbackText}
         </View>
-        {Boolean(feedback) && <Text selectable>{feedback}</Text>}
       </View>
+      {!isInline && feedbackText}
     </Card>
   );
 }

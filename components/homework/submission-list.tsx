@@ -4,6 +4,7 @@ import { Card } from "@/components/ui/card";
 import { IconCaption } from "@/components/ui/icon-caption";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
+import { useCurrentUser } from "@/hooks/use-current-user";
 import { useDisclosure } from "@/hooks/use-disclosure";
 import { useNow } from "@/hooks/use-now";
 import { getShortName, joinDetails } from "@/lib/domain/text";
@@ -11,12 +12,13 @@ import { formatDateTime } from "@/lib/domain/time-format";
 import type { HomeworkResponse, SubmissionResponse } from "@/lib/generated/types.gen";
 
 export function SubmissionList({ homework }: { homework: HomeworkResponse }) {
+  const isStudent = useCurrentUser().role === "student";
   const [newest, ...earlier] = homework.submissions;
   if (!newest) return null;
+  const owner = isStudent ? "Your" : `${getShortName(homework.studentName)}’s`;
+  const marker = isStudent ? `${getShortName(homework.expertName)}’s` : "your";
   const title =
-    newest.markedImages.length > 0
-      ? `The work, with ${getShortName(homework.expertName)}’s marks`
-      : "The work";
+    newest.markedImages.length > 0 ? `${owner} work, with ${marker} marks` : `${owner} work`;
   return (
     <>
       <SubmissionSection title={title} submission={newest} />

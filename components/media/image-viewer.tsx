@@ -3,13 +3,15 @@ import { View } from "react-native";
 import { Gallery } from "react-native-zoom-toolkit";
 
 import { DarkModal } from "@/components/media/dark-modal";
+import { AttachmentImage } from "@/components/media/image";
 import { RemoteImage } from "@/components/media/remote-image";
 import { useLayoutSize } from "@/hooks/use-layout-size";
 import { fitSize } from "@/lib/domain/geometry";
+import type { LocalImage } from "@/lib/domain/local-media";
 import type { ImageResponse } from "@/lib/generated/types.gen";
 
 interface ImageViewerProps {
-  images: ImageResponse[];
+  images: (ImageResponse | LocalImage)[];
   initialIndex?: number;
   onClose: () => void;
 }
@@ -31,8 +33,12 @@ export function ImageViewer({ images, initialIndex = 0, onClose }: ImageViewerPr
             onIndexChange={setIndex}
             maxScale={4}
             renderItem={(image) => (
-              <View style={fitSize(image, size)}>
-                <RemoteImage mediaId={image.id} isAvailable={image.isAvailable} />
+              <View className="bg-white" style={fitSize(image, size)}>
+                {"path" in image ? (
+                  <AttachmentImage image={image} />
+                ) : (
+                  <RemoteImage mediaId={image.id} isAvailable={image.isAvailable} />
+                )}
               </View>
             )}
           />

@@ -104,9 +104,9 @@ function PhotoTile({ image, number, onCrop, onRemove }: PhotoTileProps) {
         role="button"
         aria-label={`Remove photo ${number}`}
         onPress={onRemove}
-        className="absolute -right-1 -top-1 h-touch w-touch items-center justify-center active:opacity-70"
+        className="absolute -right-3 -top-3 h-touch w-touch items-center justify-center active:opacity-70"
       >
-        <View className="rounded-full bg-black/80 p-1">
+        <View className="rounded-full border-2 border-background bg-toast p-1">
           <Icon name="close" size={14} color="white" />
         </View>
       </Pressable>

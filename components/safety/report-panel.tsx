@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
-import { useController, useForm } from "react-hook-form";
+import { useController } from "react-hook-form";
 
 import { Button } from "@/components/ui/button";
 import { Chip, ChipGroup } from "@/components/ui/chip";
@@ -9,9 +9,11 @@ import { Field } from "@/components/ui/field";
 import { OfflineHint } from "@/components/ui/offline-hint";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
+import { useDraftForm } from "@/hooks/use-draft-form";
 import { useFormSubmit } from "@/hooks/use-form-submit";
 import { useSuccessToast } from "@/hooks/use-success-toast";
-import { reportFormSchema } from "@/lib/domain/forms/report-form";
+import { draftKeys } from "@/lib/domain/draft-keys";
+import { reportDraftSchema, reportFormSchema } from "@/lib/domain/forms/report-form";
 import { LIMITS } from "@/lib/domain/limits";
 import type { ReportReason, ReportTargetType } from "@/lib/generated/types.gen";
 import { zReportReason } from "@/lib/generated/zod.gen";
@@ -36,10 +38,16 @@ export function ReportPanel({ title, targetType, targetId, onClose }: ReportPane
   const showSuccess = useSuccessToast();
   const [createReport] = api.useCreateReportMutation();
   const [clientId] = useState(randomUUID);
-  const form = useForm({ defaultValues: { note: "" }, resolver: zodResolver(reportFormSchema) });
+  const { form, draft } = useDraftForm({
+    draftKey: draftKeys.forReport(targetId),
+    draftSchema: reportDraftSchema,
+    defaultValues: { note: "" },
+    resolver: zodResolver(reportFormSchema),
+  });
   const { field, fieldState } = useController({ control: form.control, name: "reason" });
   const submit = useFormSubmit(form, async (values) => {
     await createReport({ reportRequest: { ...values, clientId, targetType, targetId } }).unwrap();
+    draft.clear();
     showSuccess("Thanks for telling us. We’ll look into it.");
     onClose();
   });

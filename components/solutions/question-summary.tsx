@@ -7,7 +7,7 @@ import { Card } from "@/components/ui/card";
 import { CardHeading } from "@/components/ui/card-heading";
 import { Icon } from "@/components/ui/icon";
 import { useDisclosure } from "@/hooks/use-disclosure";
-import { formatCount, joinDetails } from "@/lib/domain/text";
+import { formatCount, getShortName, joinDetails } from "@/lib/domain/text";
 import type { DoubtResponse } from "@/lib/generated/types.gen";
 
 /** The question, folded to one row until it is opened. */
@@ -25,7 +25,7 @@ export function QuestionSummary({ doubt }: { doubt: DoubtResponse }) {
         <CardHeading
           title={doubt.title}
           caption={joinDetails(
-            doubt.studentName,
+            getShortName(doubt.studentName),
             thumbnailId && formatCount(doubt.imageIds.length, "photo"),
             doubt.voiceId && "voice note",
           )}

@@ -44,6 +44,7 @@ export function SubjectField({ value, suggestedIds, error, onChange }: SubjectFi
         <SubjectSheet
           role="radio"
           selectedIds={[value]}
+          suggestedIds={suggestedIds}
           onSelect={selectSubject}
           onClose={sheet.close}
         />

@@ -9,7 +9,7 @@ interface SubjectFilterProps {
 }
 
 export function SubjectFilter({ subjectIds, value, onChange }: SubjectFilterProps) {
-  const subjects = useSubjects([...new Set(subjectIds)]);
+  const subjects = useSubjects(subjectIds);
   return (
     <ChipRow>
       <Chip label="All" isSelected={value === undefined} onPress={() => onChange(undefined)} />

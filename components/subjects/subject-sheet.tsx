@@ -7,12 +7,15 @@ import { SearchField } from "@/components/ui/search-field";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useCurrentUser } from "@/hooks/use-current-user";
+import { useSubjects } from "@/hooks/use-subjects";
 import { matchesSearch } from "@/lib/domain/text";
 import { api } from "@/lib/store/api/api";
 
 interface SubjectSheetProps extends PropsWithChildren {
   role: "radio" | "checkbox";
   selectedIds: string[];
+  /** Listed first, in this order. */
+  suggestedIds?: string[];
   onSelect: (subjectId: string) => void;
   onClose: () => void;
 }
@@ -21,6 +24,7 @@ interface SubjectSheetProps extends PropsWithChildren {
 export function SubjectSheet({
   role,
   selectedIds,
+  suggestedIds = [],
   onSelect,
   onClose,
   children,
@@ -28,7 +32,8 @@ export function SubjectSheet({
   const { board } = useCurrentUser();
   const query = api.useListSubjectsQuery();
   const [searchQuery, setSearchQuery] = useState("");
-  const subjects = query.data?.items.filter(
+  const allIds = query.data?.items.map(({ id }) => id) ?? [];
+  const subjects = useSubjects([...suggestedIds, ...allIds]).filter(
     ({ name, boards }) => (!board || boards.includes(board)) && matchesSearch(name, searchQuery),
   );
 
@@ -38,12 +43,12 @@ export function SubjectSheet({
         Subjects
       </Text>
       <SearchField label="Search subjects" value={searchQuery} onChange={setSearchQuery} />
-      {!subjects && <QueryFallback query={query} subject="the subjects" />}
-      {subjects?.length === 0 && (
+      {!query.data && <QueryFallback query={query} subject="the subjects" />}
+      {query.data && subjects.length === 0 && (
         <Text color="muted">No subject has that name. Try a shorter word.</Text>
       )}
       <ChipGroup>
-        {subjects?.map((subject) => (
+        {subjects.map((subject) => (
           <SubjectChip
             key={subject.id}
             role={role}

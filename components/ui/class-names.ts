@@ -1,9 +1,10 @@
 import { type ClassValue, clsx } from "clsx";
 import { extendTailwindMerge } from "tailwind-merge";
 
-import { borderRadii, spacing } from "@/theme.config";
+import { borderRadii, fontFamilies, spacing } from "@/theme.config";
 
 const mergeTailwindClasses = extendTailwindMerge({
+  override: { classGroups: { "font-weight": [{ font: Object.keys(fontFamilies) }] } },
   extend: { theme: { spacing: Object.keys(spacing), borderRadius: Object.keys(borderRadii) } },
 });
 

@@ -26,7 +26,7 @@ export function SeekBar({ position, duration, onSeek }: SeekBarProps) {
       .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
       .runOnJS(true)
       .onUpdate(seekToTouch),
-    Gesture.Tap().runOnJS(true).onEnd(seekToTouch),
+    Gesture.Tap().withTestId("seek").runOnJS(true).onEnd(seekToTouch),
   );
   return (
     <GestureDetector gesture={gesture}>

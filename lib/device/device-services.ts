@@ -24,7 +24,7 @@ export interface TokenStore {
   deleteToken: () => Promise<void>;
 }
 
-export interface StoredFile {
+interface StoredFile {
   path: string;
   byteCount: number;
   modifiedAt: number;

@@ -12,6 +12,9 @@ export const failureSchema = z.object({
   fieldErrors: z.record(z.string(), z.string()).nullish(),
 });
 
+/** RTK Query aborts its requests when the end of a session resets it. */
+const abortErrorSchema = z.object({ name: z.literal("AbortError") });
+
 /** A serialisable error whose `message` is shown to the user. */
 export type Failure = z.infer<typeof failureSchema>;
 
@@ -51,6 +54,7 @@ export const SESSION_FAILURE: Failure = {
 /** Converts a caught value: a `FailureError`, a `Failure` thrown by `unwrap`, or a bug. */
 export function toFailure(error: unknown): Failure {
   if (error instanceof FailureError) return error.failure;
+  if (abortErrorSchema.safeParse(error).success) return SESSION_FAILURE;
   const result = failureSchema.safeParse(error);
   if (result.success) return result.data;
   console.error(error);

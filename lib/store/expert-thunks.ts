@@ -1,5 +1,7 @@
 /** The expert's writes that carry files. They need a connection and skip the outbox. */
 
+import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
+
 import type { HomeworkDraft } from "@/lib/domain/forms/homework-form";
 import type { BlockDraft, SolutionDraft } from "@/lib/domain/forms/solution-form";
 import { getStrokesPath, type LocalImage } from "@/lib/domain/local-media";
@@ -12,20 +14,22 @@ import type { AppThunk } from "@/lib/store/types";
 export function publishSolution(doubtId: string, draft: SolutionDraft): AppThunk<Promise<void>> {
   const files = draft.blocks.flatMap((block) => (block.type === "text" ? [] : [block.image]));
   return sendWithFiles(files, async (dispatch) => {
+    const clientId = await deriveClientId(draft);
     const blocks = [];
     for (const block of draft.blocks) blocks.push(await dispatch(uploadBlock(block)));
     await dispatch(
       api.endpoints.publishSolution.initiate({
         doubtId,
-        solutionRequest: { clientId: draft.clientId, blocks },
+        solutionRequest: { clientId, blocks },
       }),
     ).unwrap();
   });
 }
 
 export function createHomework(draft: HomeworkDraft): AppThunk<Promise<HomeworkResponse>> {
-  const { clientId, studentId, subjectId, title, instructions, dueAt, images } = draft;
+  const { studentId, subjectId, title, instructions, dueAt, images } = draft;
   return sendWithFiles(images, async (dispatch) => {
+    const clientId = await deriveClientId(draft);
     const imageIds = await dispatch(uploadFiles(images));
     const homeworkRequest = {
       clientId,
@@ -58,6 +62,14 @@ export function reviewSubmission(
       api.endpoints.reviewSubmission.initiate({ submissionId, reviewRequest }),
     ).unwrap();
   });
+}
+
+/**
+ * Resending the same draft repeats its client id. An edited draft gets a new one; otherwise, after a
+ * lost response, the server would answer with the earlier record and the edits would be dropped.
+ */
+function deriveClientId(draft: SolutionDraft | HomeworkDraft): Promise<string> {
+  return digestStringAsync(CryptoDigestAlgorithm.SHA256, JSON.stringify(draft));
 }
 
 function sendWithFiles<Result>(

@@ -36,7 +36,7 @@ export function ComposeSolutionScreen({ navigation, route }: ScreenProps<"Compos
     draftKey: draftKeys.forSolution(doubtId),
     draftSchema: solutionDraftSchema,
     resolver: zodResolver(solutionFormSchema),
-    defaultValues: { clientId: randomUUID(), blocks: [] },
+    defaultValues: { draftId: randomUUID(), blocks: [] },
   });
   const blocks = useFieldArray({ control: form.control, name: "blocks" });
   const publish = useFormSubmit(form, async (values) => {

@@ -28,7 +28,7 @@ export function SetHomeworkScreen({ navigation, route }: ScreenProps<"SetHomewor
     draftSchema: homeworkDraftSchema,
     resolver: zodResolver(homeworkFormSchema),
     defaultValues: {
-      clientId: randomUUID(),
+      draftId: randomUUID(),
       studentId: "",
       studentName: "",
       subjectId: "",

@@ -52,7 +52,10 @@ export const pushSender: PushSender = {
 };
 
 async function getPermission(): Promise<PushPermission> {
-  return (await Notifications.getPermissionsAsync()).status;
+  // Android's `status` is "denied" even before the first prompt.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted) return "granted";
+  return canAskAgain ? "undetermined" : "denied";
 }
 
 async function createChannel(): Promise<void> {

@@ -13,8 +13,6 @@ export const doubtDraftSchema = z.object({
   voiceNote: localAudioSchema.nullable(),
 });
 
-export type DoubtDraft = z.infer<typeof doubtDraftSchema>;
-
 export const doubtFormSchema = doubtDraftSchema
   .extend({
     subjectId: z.string().min(1, "Pick a subject."),
@@ -26,4 +24,5 @@ export const doubtFormSchema = doubtDraftSchema
     error: "Type your question, or add a photo or a voice note.",
   });
 
+export const reasonDraftSchema = z.object({ reason: z.string() });
 export const reasonFormSchema = z.object({ reason: buildOptionalText(LIMITS.reasonLength) });

@@ -6,7 +6,7 @@ import { LIMITS } from "@/lib/domain/limits";
 import { localImageSchema } from "@/lib/domain/local-media";
 
 export const homeworkDraftSchema = z.object({
-  clientId: z.string(),
+  draftId: z.string(),
   studentId: z.string(),
   studentName: z.string(),
   subjectId: z.string(),

@@ -8,7 +8,7 @@ const textBlockSchema = z.object({ type: z.literal("text"), text: z.string() });
 const mediaBlockSchema = z.object({ type: z.enum(["image", "drawing"]), image: localImageSchema });
 
 export const solutionDraftSchema = z.object({
-  clientId: z.string(),
+  draftId: z.string(),
   blocks: z.array(z.discriminatedUnion("type", [textBlockSchema, mediaBlockSchema])),
 });
 

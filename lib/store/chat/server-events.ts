@@ -1,5 +1,5 @@
+import { flattenPages } from "@/lib/domain/pages";
 import type {
-  MessagePage,
   MessageResponse,
   NotificationEvent,
   ReadEvent,
@@ -22,12 +22,12 @@ export function applyServerEvent(event: ServerEvent): AppThunk {
         break;
       case "ack":
       case "message":
-        dispatch(
-          updateHistory(event.message.chatId, (pages) => insertMessage(pages, event.message)),
-        );
+        dispatch(insertMessage(event.message));
+        dispatch(refetchUnsettledHistory(event.message.chatId));
         break;
       case "read":
-        dispatch(updateHistory(event.chatId, (pages) => applyReadReceipt(pages, event)));
+        dispatch(applyReadReceipt(event));
+        dispatch(refetchUnsettledHistory(event.chatId));
         break;
       case "notification":
         dispatch(showNotification(event));
@@ -36,29 +36,36 @@ export function applyServerEvent(event: ServerEvent): AppThunk {
   };
 }
 
-function updateHistory(chatId: string, updatePages: (pages: MessagePage[]) => void): AppThunk {
+function insertMessage(message: MessageResponse): AppThunk {
   return (dispatch, getState) => {
-    dispatch(
-      api.util.updateQueryData("listMessagePages", { chatId }, ({ pages }) => updatePages(pages)),
+    const { chatId } = message;
+    const { data } = api.endpoints.listMessagePages.select({ chatId })(getState());
+    const [newestPage, ...olderPages] = data?.pages ?? [];
+    if (!data || !newestPage || flattenPages(data).some(({ id }) => id === message.id)) return;
+    // Ids sort in the server's order.
+    const items = [message, ...newestPage.items].sort((first, second) =>
+      first.id < second.id ? 1 : -1,
     );
-    // A response that is already on its way may predate the event and would overwrite it.
-    const { isLoading, isError } = api.endpoints.listMessagePages.select({ chatId })(getState());
-    if (isLoading || isError) dispatch(api.util.invalidateTags(["chat"]));
+    // A whole new value, because a splice of the draft would copy and re-render each shifted message.
+    const history = { ...data, pages: [{ ...newestPage, items }, ...olderPages] };
+    dispatch(api.util.updateQueryData("listMessagePages", { chatId }, () => history));
   };
 }
 
-function insertMessage(pages: MessagePage[], message: MessageResponse): void {
-  const [newestPage] = pages;
-  if (!newestPage || pages.some((page) => page.items.some(({ id }) => id === message.id))) return;
-  // Ids sort in the server's order.
-  const newerCount = newestPage.items.filter(({ id }) => id > message.id).length;
-  newestPage.items.splice(newerCount, 0, message);
+function applyReadReceipt({ chatId, userId, messageId, readAt }: ReadEvent): AppThunk {
+  return api.util.updateQueryData("listMessagePages", { chatId }, (data) => {
+    for (const message of flattenPages(data)) {
+      if (message.authorId !== userId && message.id <= messageId) message.readBy[userId] ??= readAt;
+    }
+  });
 }
 
-function applyReadReceipt(pages: MessagePage[], { userId, messageId, readAt }: ReadEvent): void {
-  for (const message of pages.flatMap((page) => page.items)) {
-    if (message.authorId !== userId && message.id <= messageId) message.readBy[userId] ??= readAt;
-  }
+/** A response that is already on its way may predate an event and would overwrite it. */
+function refetchUnsettledHistory(chatId: string): AppThunk {
+  return (dispatch, getState) => {
+    const { isLoading, isError } = api.endpoints.listMessagePages.select({ chatId })(getState());
+    if (isLoading || isError) dispatch(api.util.invalidateTags(["chat"]));
+  };
 }
 
 function showNotification({ notification, shouldAlert }: NotificationEvent): AppThunk {

@@ -2,6 +2,7 @@ import { getBackoffDelayMs } from "@/lib/domain/backoff";
 import { toFailure } from "@/lib/domain/failure";
 import { listContentMedia, type OutboxItem } from "@/lib/domain/outbox-item";
 import { retryOnExpiredUpload } from "@/lib/store/media/upload-thunks";
+import { uploadFinished } from "@/lib/store/media/uploads-slice";
 import { createRecord } from "@/lib/store/outbox/outbox-requests";
 import {
   attemptEnded,
@@ -44,12 +45,13 @@ async function attemptSend({ content }: OutboxItem, listener: Listener): Promise
   dispatch(attemptEnded());
 }
 
-/** Ends early when the user acts on the item, the network changes or the app is reopened. */
+/** Ends early when the user acts on the item or a file, the network changes or the app is reopened. */
 async function waitForBackoff(clientId: string, listener: Listener): Promise<void> {
   const item = listener.getState().outbox.items[clientId];
   if (item?.status !== "queued" || item.failureCount === 0) return;
   await listener.condition(
-    (_action, state, previous) =>
+    (action, state, previous) =>
+      uploadFinished.match(action) ||
       state.outbox.items[clientId] !== item ||
       !state.device.isOnline ||
       (state.device.isForeground && !previous.device.isForeground),

@@ -1,4 +1,4 @@
-"""Aarav's homework, one in each status."""
+"""Aarav's homework, in every status."""
 
 from datetime import timedelta
 
@@ -23,7 +23,11 @@ def seed_homework(seeder: Seeder) -> None:
     seeder.rewind_clock(timedelta(days=6))
     instructions = "Solve Q1–Q5 of exercise 4.2 by splitting the middle term. Show every step."
     reviewed_id = _set_homework(seeder, ROHAN, "maths", "Quadratics practice", instructions)
-    _review_work(seeder, _submit_work(seeder, reviewed_id))
+    _review_work(seeder, ROHAN, _submit_work(seeder, reviewed_id))
+
+    seeder.rewind_clock(timedelta(days=12))
+    older_id = _set_homework(seeder, MEERA, "maths", "Roots of an equation", instructions)
+    _review_work(seeder, MEERA, _submit_work(seeder, older_id))
 
     seeder.rewind_clock(timedelta(days=4))
     _set_homework(seeder, ROHAN, "chemistry", "Oxidation numbers", "Find Mn in KMnO₄ and MnO₂.")
@@ -70,13 +74,13 @@ def _submit_work(seeder: Seeder, homework_id: str) -> SubmissionResponse:
     )
 
 
-def _review_work(seeder: Seeder, submission: SubmissionResponse) -> None:
+def _review_work(seeder: Seeder, expert: str, submission: SubmissionResponse) -> None:
     [photo_id] = submission.image_ids
     request = ReviewRequest(
         grade=8,
         feedback="Neat factorising. Watch the sign when you read off a root.",
         marked_image_ids=[
-            seeder.upload_file(ROHAN, "quadratic-marked.png", MediaKind.DRAWING, photo_id)
+            seeder.upload_file(expert, "quadratic-marked.png", MediaKind.DRAWING, photo_id)
         ],
     )
-    review_submission(seeder.session, seeder.get_user_id(ROHAN), submission.id, request, seeder.now)
+    review_submission(seeder.session, seeder.get_user_id(expert), submission.id, request, seeder.now)
