@@ -1,14 +1,19 @@
 """Idempotent sweeps over due rows. They run at startup and then every minute."""
 
-from collections.abc import AsyncIterator
+import logging
+from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager
+from datetime import datetime
 
 from anyio import to_thread
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from sqlalchemy.orm import Session
 
 from samjho.core.clock import get_system_time
 from samjho.core.context import AppContext
+from samjho.core.errors import ServiceUnavailableError
 from samjho.core.mailer import EmailDeliveryError
+from samjho.core.settings import Settings
 from samjho.services.account_deletion import complete_console_deletions
 from samjho.services.auth.codes import delete_expired_codes
 from samjho.services.auth.sessions import delete_expired_auth_sessions
@@ -20,14 +25,9 @@ from samjho.services.moderation.account_status import apply_status_changes
 
 JOB_INTERVAL_SECONDS = 60
 
-SWEEPS = [
-    apply_status_changes,
-    release_expired_claims,
-    warn_about_expiring_claims,
-    send_due_reminders,
-    delete_expired_codes,
-    delete_expired_auth_sessions,
-]
+Sweep = Callable[[Session, datetime], None]
+
+logger = logging.getLogger(__name__)
 
 
 @asynccontextmanager
@@ -36,7 +36,7 @@ async def schedule_jobs(context: AppContext) -> AsyncIterator[None]:
     await run_sweeps(context)
     scheduler = AsyncIOScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})
     scheduler.add_job(run_sweeps, "interval", [context], seconds=JOB_INTERVAL_SECONDS)
-    for job in (remove_expired_media, send_due_emails):
+    for job in BACKGROUND_JOBS:
         scheduler.add_job(
             job,
             "interval",
@@ -50,17 +50,36 @@ async def schedule_jobs(context: AppContext) -> AsyncIterator[None]:
 
 
 async def run_all_jobs(context: AppContext) -> None:
-    await run_sweeps(context)
-    await remove_expired_media(context)
-    await send_due_emails(context)
+    for job in (run_sweeps, *BACKGROUND_JOBS):
+        await job(context)
 
 
 async def run_sweeps(context: AppContext) -> None:
-    await context.database.run_write_transaction(
-        complete_console_deletions, context.settings.token_secret, context.clock()
-    )
-    for sweep in SWEEPS:
-        await context.database.run_write_transaction(sweep, context.clock())
+    """Run each sweep in its own transaction. The rows of a failed one are due at the next run."""
+    for name, sweep in build_sweeps(context.settings).items():
+        try:
+            await context.database.run_write_transaction(sweep, context.clock())
+        except ServiceUnavailableError:
+            # Each later sweep would wait for the same lock and delay startup.
+            logger.warning("Database unavailable; sweeps postponed from %s", name)
+            return
+        except Exception:
+            logger.exception("Sweep %s failed", name)
+
+
+def build_sweeps(settings: Settings) -> dict[str, Sweep]:
+    """Return the sweeps by name, in the order in which they run."""
+    return {
+        "complete_console_deletions": lambda session, now: complete_console_deletions(
+            session, settings.token_secret, now
+        ),
+        "apply_status_changes": apply_status_changes,
+        "release_expired_claims": release_expired_claims,
+        "warn_about_expiring_claims": warn_about_expiring_claims,
+        "send_due_reminders": send_due_reminders,
+        "delete_expired_codes": delete_expired_codes,
+        "delete_expired_auth_sessions": delete_expired_auth_sessions,
+    }
 
 
 async def remove_expired_media(context: AppContext) -> None:
@@ -81,3 +100,7 @@ async def send_due_emails(context: AppContext) -> None:
             # The mailer has logged the cause, and the email is still due at the next run.
             continue
         await context.database.run_write_transaction(mark_email_sent, due_email)
+
+
+# These wait for the disk or for SMTP, so startup does not wait for them.
+BACKGROUND_JOBS = (remove_expired_media, send_due_emails)
