@@ -236,10 +236,14 @@ def upgrade() -> None:
     with op.batch_alter_table("homework", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_homework_due_at"), ["due_at"], unique=False)
         batch_op.create_index(
-            batch_op.f("ix_homework_expert_id_due_at"), ["expert_id", "due_at"], unique=False
+            "ix_homework_expert_list",
+            ["expert_id", sa.literal_column("due_at DESC"), "id", "closed_at"],
+            unique=False,
         )
         batch_op.create_index(
-            batch_op.f("ix_homework_student_id_due_at"), ["student_id", "due_at"], unique=False
+            "ix_homework_student_list",
+            ["student_id", sa.literal_column("due_at DESC"), "id", "closed_at"],
+            unique=False,
         )
 
     op.create_table(
@@ -422,6 +426,11 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("reports", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_reports_emailed_at"), ["emailed_at"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_reports_reporter_id_target_id"),
+            ["reporter_id", "target_id"],
+            unique=False,
+        )
 
     op.create_table(
         "user_blocks",
@@ -436,6 +445,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_user_blocks")),
     )
+    with op.batch_alter_table("user_blocks", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_user_blocks_blocked_id"), ["blocked_id"], unique=False)
+
     op.create_table(
         "doubts",
         sa.Column("id", sa.String(), nullable=False),
@@ -510,21 +522,28 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("doubts", schema=None) as batch_op:
         batch_op.create_index(
-            batch_op.f("ix_doubts_expert_id_status_created_at"),
-            ["expert_id", "status", "created_at"],
+            batch_op.f("ix_doubts_expert_id_status_solved_at_claimed_at_subject_id"),
+            ["expert_id", "status", "solved_at", "claimed_at", "subject_id"],
             unique=False,
         )
         batch_op.create_index(
-            batch_op.f("ix_doubts_rated_expert_id"), ["rated_expert_id"], unique=False
-        )
-        batch_op.create_index(
-            batch_op.f("ix_doubts_status_subject_id_board_created_at"),
-            ["status", "subject_id", "board", "created_at"],
+            "ix_doubts_expert_list",
+            ["expert_id", "status", sa.literal_column("created_at DESC"), "id"],
             unique=False,
         )
         batch_op.create_index(
-            batch_op.f("ix_doubts_student_id_status_created_at"),
-            ["student_id", "status", "created_at"],
+            batch_op.f("ix_doubts_rated_expert_id_solved_at_rating"),
+            ["rated_expert_id", "solved_at", "rating"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_doubts_status_subject_id_board_created_at_id_student_id"),
+            ["status", "subject_id", "board", "created_at", "id", "student_id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            "ix_doubts_student_list",
+            ["student_id", "status", sa.literal_column("created_at DESC"), "id", "is_bookmarked"],
             unique=False,
         )
         batch_op.create_index(batch_op.f("ix_doubts_voice_id"), ["voice_id"], unique=False)
@@ -570,7 +589,9 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("submissions", schema=None) as batch_op:
         batch_op.create_index(
-            batch_op.f("ix_submissions_homework_id"), ["homework_id"], unique=False
+            batch_op.f("ix_submissions_homework_id_grade_submitted_at_reviewed_at"),
+            ["homework_id", "grade", "submitted_at", "reviewed_at"],
+            unique=False,
         )
 
     op.create_table(
@@ -635,10 +656,12 @@ def upgrade() -> None:
         sa.Column("id", sa.String(), nullable=False),
         sa.Column("doubt_id", sa.String(), nullable=False),
         sa.Column("expert_id", sa.String(), nullable=False),
+        sa.Column("student_id", sa.String(), nullable=False),
         sa.Column("client_id", sa.String(), nullable=False),
         sa.Column("published_at", sa.DateTime(), nullable=False),
         sa.ForeignKeyConstraint(["doubt_id"], ["doubts.id"], name=op.f("fk_solutions_doubt_id")),
         sa.ForeignKeyConstraint(["expert_id"], ["users.id"], name=op.f("fk_solutions_expert_id")),
+        sa.ForeignKeyConstraint(["student_id"], ["users.id"], name=op.f("fk_solutions_student_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_solutions")),
         sa.UniqueConstraint(
             "expert_id", "client_id", name=op.f("uq_solutions_expert_id_client_id")
@@ -646,6 +669,11 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("solutions", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_solutions_doubt_id"), ["doubt_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_solutions_expert_id_student_id"),
+            ["expert_id", "student_id"],
+            unique=False,
+        )
 
     op.create_table(
         "submission_images",
@@ -699,8 +727,8 @@ def upgrade() -> None:
         )
         batch_op.create_index(batch_op.f("ix_messages_chat_id_id"), ["chat_id", "id"], unique=False)
         batch_op.create_index(
-            batch_op.f("ix_messages_chat_id_read_at_author_id"),
-            ["chat_id", "read_at", "author_id"],
+            batch_op.f("ix_messages_chat_id_read_at_id_author_id"),
+            ["chat_id", "read_at", "id", "author_id"],
             unique=False,
         )
         batch_op.create_index(batch_op.f("ix_messages_media_id"), ["media_id"], unique=False)

@@ -20,7 +20,7 @@ class Message(Record):
     __table_args__ = (
         UniqueConstraint("author_id", "client_id"),
         Index(None, "chat_id", "id"),
-        Index(None, "chat_id", "read_at", "author_id"),
+        Index(None, "chat_id", "read_at", "id", "author_id"),
         Index(None, "author_id", "sent_at"),
         *build_time_checks("messages", "hidden_at"),
     )

@@ -1,7 +1,12 @@
 from datetime import datetime, timedelta
 from enum import StrEnum
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import (
+    CheckConstraint,
+    ForeignKey,
+    Index,
+    UniqueConstraint,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from samjho.models.base import Base, Record, build_time_checks
@@ -25,9 +30,10 @@ class Doubt(Record):
     __tablename__ = "doubts"
     __table_args__ = (
         UniqueConstraint("student_id", "client_id"),
-        Index(None, "status", "subject_id", "board", "created_at"),
-        Index(None, "student_id", "status", "created_at"),
-        Index(None, "expert_id", "status", "created_at"),
+        # The trailing columns let the queue and the analytics filter within the index.
+        Index(None, "status", "subject_id", "board", "created_at", "id", "student_id"),
+        Index(None, "expert_id", "status", "solved_at", "claimed_at", "subject_id"),
+        Index(None, "rated_expert_id", "solved_at", "rating"),
         CheckConstraint(f"class_level BETWEEN 1 AND {MAX_CLASS_LEVEL}", "ck_doubts_class_level"),
         CheckConstraint(f"rating BETWEEN 1 AND {MAX_RATING}", "ck_doubts_rating"),
         CheckConstraint(f"reopen_count BETWEEN 0 AND {MAX_REOPEN_COUNT}", "ck_doubts_reopen_count"),
@@ -52,7 +58,7 @@ class Doubt(Record):
     expiry_warned_at: Mapped[datetime | None]
     reopen_count: Mapped[int] = mapped_column(default=0)
     rating: Mapped[int | None]
-    rated_expert_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"), index=True)
+    rated_expert_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"))
     is_bookmarked: Mapped[bool] = mapped_column(default=False)
     # The normalised subject, title, text and solution texts.
     search_text: Mapped[str] = mapped_column(deferred=True)
@@ -68,6 +74,12 @@ class Doubt(Record):
         if self.status is not DoubtStatus.SOLVED or self.solved_at is None:
             return None
         return self.solved_at + REOPEN_WINDOW if self.reopen_count < MAX_REOPEN_COUNT else None
+
+
+# Newest first: the first entries fill a page, and the sort discards the rest at once.
+_LIST_ORDER = (Doubt.status, Doubt.created_at.desc(), Doubt.id)
+Index("ix_doubts_student_list", Doubt.student_id, *_LIST_ORDER, Doubt.is_bookmarked)
+Index("ix_doubts_expert_list", Doubt.expert_id, *_LIST_ORDER)
 
 
 class DoubtImage(Base):

@@ -13,8 +13,6 @@ class Homework(Record):
     __tablename__ = "homework"
     __table_args__ = (
         UniqueConstraint("expert_id", "client_id"),
-        Index(None, "expert_id", "due_at"),
-        Index(None, "student_id", "due_at"),
         *build_time_checks("homework", "due_at"),
     )
 
@@ -31,6 +29,12 @@ class Homework(Record):
     closed_at: Mapped[datetime | None]
 
 
+# Latest first, as lists show past homework, which is most of it.
+_LIST_COLUMNS = (Homework.due_at.desc(), Homework.id, Homework.closed_at)
+Index("ix_homework_student_list", Homework.student_id, *_LIST_COLUMNS)
+Index("ix_homework_expert_list", Homework.expert_id, *_LIST_COLUMNS)
+
+
 class HomeworkImage(Base):
     __tablename__ = "homework_images"
 
@@ -43,10 +47,11 @@ class Submission(Record):
     __tablename__ = "submissions"
     __table_args__ = (
         UniqueConstraint("student_id", "client_id"),
+        Index(None, "homework_id", "grade", "submitted_at", "reviewed_at"),
         CheckConstraint(f"grade BETWEEN 0 AND {MAX_GRADE}", "ck_submissions_grade"),
     )
 
-    homework_id: Mapped[str] = mapped_column(ForeignKey("homework.id"), index=True)
+    homework_id: Mapped[str] = mapped_column(ForeignKey("homework.id"))
     student_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
     client_id: Mapped[str]
     text: Mapped[str]

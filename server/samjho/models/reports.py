@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from samjho.models.base import Record
@@ -30,7 +30,10 @@ class ReportStatus(StrEnum):
 
 class Report(Record):
     __tablename__ = "reports"
-    __table_args__ = (UniqueConstraint("reporter_id", "client_id"),)
+    __table_args__ = (
+        UniqueConstraint("reporter_id", "client_id"),
+        Index(None, "reporter_id", "target_id"),
+    )
 
     # `reporter_id` and `client_id` are NULL in a report that the server filed.
     reporter_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"))

@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from samjho.models.base import Record
@@ -31,14 +31,19 @@ class SolutionBlock(Record):
 
 class Solution(Record):
     __tablename__ = "solutions"
-    __table_args__ = (UniqueConstraint("expert_id", "client_id"),)
+    __table_args__ = (
+        UniqueConstraint("expert_id", "client_id"),
+        Index(None, "expert_id", "student_id"),
+    )
 
     doubt_id: Mapped[str] = mapped_column(ForeignKey("doubts.id"), index=True)
     expert_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
+    # The doubt's student, so that listing an expert's students reads no doubt.
+    student_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
     client_id: Mapped[str]
     published_at: Mapped[datetime]
 
-    expert: Mapped[User] = relationship(lazy="raise")
+    expert: Mapped[User] = relationship(lazy="raise", foreign_keys=expert_id)
     blocks: Mapped[list[SolutionBlock]] = relationship(
         lazy="raise", order_by=SolutionBlock.position
     )

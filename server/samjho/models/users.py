@@ -78,5 +78,5 @@ class UserBlock(Base):
     __tablename__ = "user_blocks"
 
     blocker_id: Mapped[str] = mapped_column(ForeignKey("users.id"), primary_key=True)
-    blocked_id: Mapped[str] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    blocked_id: Mapped[str] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)
     created_at: Mapped[datetime]

@@ -31,8 +31,14 @@ def get_analytics(
             Doubt.rated_expert_id == expert_id, Doubt.solved_at >= range_start
         )
     ).one()
-    week_counts = Counter(bisect_right(week_starts, solve.solved_at) - 1 for solve in solves)
-    durations = [(solve.solved_at - solve.claimed_at).total_seconds() for solve in solves]
+    week_counts = Counter(
+        bisect_right(week_starts, solved_at) - 1 for _, _, solved_at in solves if solved_at
+    )
+    durations = [
+        (solved_at - claimed_at).total_seconds()
+        for _, claimed_at, solved_at in solves
+        if claimed_at and solved_at
+    ]
     return AnalyticsResponse(
         solved_count=len(solves),
         weekly_solved_counts=[week_counts[index] for index in range(len(week_starts))],
@@ -40,14 +46,14 @@ def get_analytics(
         average_rating=average_rating,
         rating_count=rating_count,
         reviewed_homework_count=_count_reviews(session, expert_id, range_start),
-        subject_counts=_count_subjects(session, [solve.subject_id for solve in solves]),
+        subject_counts=_count_subjects(session, [subject_id for subject_id, _, _ in solves]),
     )
 
 
 def _count_reviews(session: Session, expert_id: str, range_start: datetime) -> int:
     return session.scalars(
-        select(func.count(Submission.id))
-        .join(Homework)
+        select(func.count())
+        .join_from(Submission, Homework)
         .where(Homework.expert_id == expert_id, Submission.reviewed_at >= range_start)
     ).one()
 

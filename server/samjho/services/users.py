@@ -1,6 +1,4 @@
-from collections.abc import Iterable
-
-from sqlalchemy import delete, select, update
+from sqlalchemy import ScalarSelect, SQLColumnExpression, delete, select, update
 from sqlalchemy.orm import Session
 
 from samjho.core.errors import ConflictError, InvalidInputError
@@ -64,9 +62,8 @@ def build_user_response(session: Session, user: User) -> UserResponse:
     return response
 
 
-def get_display_names(session: Session, user_ids: Iterable[str | None]) -> dict[str, str]:
-    rows = session.execute(select(User.id, User.display_name).where(User.id.in_(set(user_ids))))
-    return {row.id: row.display_name for row in rows}
+def select_display_name(user_id: SQLColumnExpression[str | None]) -> ScalarSelect[str]:
+    return select(User.display_name).where(User.id == user_id).scalar_subquery()
 
 
 def _list_expert_subjects(session: Session, expert: User) -> list[ExpertSubject]:

@@ -19,18 +19,21 @@ CODE_LIFETIME_MINUTES = 10
 MAX_ATTEMPT_COUNT = 5
 
 RESEND_LIMIT = RateLimit(
+    SignInCode.email,
     SignInCode.created_at,
     max_count=1,
     window=timedelta(seconds=30),
     message="We just sent you a code. Wait 30 seconds before asking for another.",
 )
 EMAIL_LIMIT = RateLimit(
+    SignInCode.email,
     SignInCode.created_at,
     max_count=5,
     window=timedelta(hours=1),
     message="That’s too many codes for this email. Try again in an hour.",
 )
 CLIENT_ADDRESS_LIMIT = RateLimit(
+    SignInCode.client_address,
     SignInCode.created_at,
     max_count=300,
     window=timedelta(hours=1),
@@ -42,11 +45,9 @@ def create_code(
     session: Session, email: str, client_address: str, secret: SecretStr, now: datetime
 ) -> tuple[str, Email]:
     """Return the new code's id and the email that carries it. Raises `RateLimitError`."""
-    enforce_rate_limit(session, EMAIL_LIMIT, SignInCode.email == email, now)
-    enforce_rate_limit(session, RESEND_LIMIT, SignInCode.email == email, now)
-    enforce_rate_limit(
-        session, CLIENT_ADDRESS_LIMIT, SignInCode.client_address == client_address, now
-    )
+    enforce_rate_limit(session, EMAIL_LIMIT, email, now)
+    enforce_rate_limit(session, RESEND_LIMIT, email, now)
+    enforce_rate_limit(session, CLIENT_ADDRESS_LIMIT, client_address, now)
     code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
     sign_in_code = SignInCode(
         email=email,

@@ -1,7 +1,7 @@
 from datetime import datetime, timedelta
 
 from pydantic import SecretStr
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from samjho.core.errors import ForbiddenError, InvalidTokenError
@@ -12,6 +12,12 @@ from samjho.schemas.auth import SignInResponse
 from samjho.services.users import build_user_response
 
 TOKEN_LIFETIME = timedelta(days=30)
+
+_SESSION_USER_ID = (
+    select(User.id)
+    .join(AuthSession)
+    .where(AuthSession.id == bindparam("auth_session_id"), User.deleted_at.is_(None))
+)
 
 
 def get_or_create_user(session: Session, email: str, secret: SecretStr, now: datetime) -> User:
@@ -38,11 +44,7 @@ def create_auth_session(
 
 def require_auth_session(session: Session, claims: TokenClaims) -> None:
     """Raise `InvalidTokenError` if the token was revoked or its account deleted."""
-    user_id = session.scalar(
-        select(User.id)
-        .join(AuthSession)
-        .where(AuthSession.id == claims.auth_session_id, User.deleted_at.is_(None))
-    )
+    user_id = session.scalar(_SESSION_USER_ID, {"auth_session_id": claims.auth_session_id})
     if user_id != claims.user_id:
         raise InvalidTokenError
 

@@ -1,12 +1,16 @@
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from samjho.core.errors import ForbiddenError, InvalidTokenError
 from samjho.models.users import ExpertStatus, Role, User
+from samjho.services.authorization.conditions import USER_ID
+
+_USER = select(User).where(User.id == USER_ID)
 
 
 def require_active_user(session: Session, user_id: str) -> User:
     """Return a student or an approved expert. Raises `ForbiddenError` for any other account."""
-    user = session.get_one(User, user_id)
+    user = session.scalars(_USER, {"user_id": user_id}).one()
     if user.deleted_at is not None:
         raise InvalidTokenError
     require_not_suspended(user)

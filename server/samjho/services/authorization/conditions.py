@@ -1,6 +1,17 @@
 """Visibility rules as SQL conditions, shared by single look-ups and lists."""
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, exists, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    String,
+    and_,
+    bindparam,
+    exists,
+    or_,
+    select,
+    union_all,
+)
 
 from samjho.models.chat import Chat, Message
 from samjho.models.doubts import Doubt, DoubtImage, DoubtStatus
@@ -12,27 +23,29 @@ from samjho.models.users import ExpertBoard, ExpertStatus, ExpertSubject, User, 
 Condition = ColumnElement[bool]
 UserId = str | SQLColumnExpression[str]
 
+# The caller, in statements that are built once at import. Building a statement takes SQLAlchemy
+# longer than running it takes SQLite.
+USER_ID = bindparam("user_id", type_=String)
 
-def is_blocked_pair(first_user_id: UserId, second_user_id: UserId) -> Condition:
+
+def is_blocked_pair(user_id: UserId, other_user_id: SQLColumnExpression[str]) -> Condition:
     """Either user has blocked the other."""
-    return or_(
-        _has_blocked(first_user_id, second_user_id), _has_blocked(second_user_id, first_user_id)
+    blocked_ids = select(UserBlock.blocked_id).where(UserBlock.blocker_id == user_id)
+    blocker_ids = select(UserBlock.blocker_id).where(UserBlock.blocked_id == user_id)
+    return other_user_id.in_(
+        union_all(blocked_ids.correlate_except(UserBlock), blocker_ids.correlate_except(UserBlock))
     )
 
 
 def is_eligible_expert(expert_id: UserId) -> Condition:
     """The expert covers the `Doubt`'s subject and board and may be matched with its student."""
-    covers_subject = exists().where(
-        ExpertSubject.expert_id == expert_id,
-        ExpertSubject.subject_id == Doubt.subject_id,
-        ExpertSubject.is_approved,
+    subject_ids = select(ExpertSubject.subject_id).where(
+        ExpertSubject.expert_id == expert_id, ExpertSubject.is_approved
     )
-    covers_board = exists().where(
-        ExpertBoard.expert_id == expert_id, ExpertBoard.board == Doubt.board
-    )
+    boards = select(ExpertBoard.board).where(ExpertBoard.expert_id == expert_id)
     return and_(
-        covers_subject.correlate_except(ExpertSubject),
-        covers_board.correlate_except(ExpertBoard),
+        Doubt.subject_id.in_(subject_ids.correlate_except(ExpertSubject)),
+        Doubt.board.in_(boards.correlate_except(ExpertBoard)),
         ~is_blocked_pair(expert_id, Doubt.student_id),
     )
 
@@ -95,11 +108,3 @@ def is_media_visible(user_id: UserId) -> Condition:
         submission_images.where(SubmissionImage.marked_media_id == Media.id),
     ]
     return or_(Media.owner_id == user_id, *(records.exists() for records in referencing_records))
-
-
-def _has_blocked(blocker_id: UserId, blocked_id: UserId) -> Condition:
-    return (
-        exists()
-        .where(UserBlock.blocker_id == blocker_id, UserBlock.blocked_id == blocked_id)
-        .correlate_except(UserBlock)
-    )

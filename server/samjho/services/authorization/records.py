@@ -9,6 +9,7 @@ from samjho.models.homework import Homework
 from samjho.models.media import Media
 from samjho.models.users import User
 from samjho.services.authorization.conditions import (
+    USER_ID,
     is_doubt_visible,
     is_eligible_expert,
     is_homework_visible,
@@ -16,13 +17,11 @@ from samjho.services.authorization.conditions import (
     is_user_visible,
 )
 
-# Built once: constructing these statements takes longer than running them.
-_VISIBLE_DOUBT = select(Doubt).where(
-    Doubt.id == bindparam("doubt_id"), is_doubt_visible(bindparam("user_id"))
+_VISIBLE_DOUBT = select(Doubt).where(Doubt.id == bindparam("doubt_id"), is_doubt_visible(USER_ID))
+_ELIGIBLE_DOUBT = select(Doubt).where(
+    Doubt.id == bindparam("doubt_id"), is_eligible_expert(USER_ID) | (Doubt.expert_id == USER_ID)
 )
-_VISIBLE_MEDIA = select(Media).where(
-    Media.id == bindparam("media_id"), is_media_visible(bindparam("user_id"))
-)
+_VISIBLE_MEDIA = select(Media).where(Media.id == bindparam("media_id"), is_media_visible(USER_ID))
 
 
 class DoubtNotFoundError(NotFoundError):
@@ -39,11 +38,7 @@ def get_visible_doubt(session: Session, user: User, doubt_id: str) -> Doubt:
 
 def get_eligible_doubt(session: Session, expert: User, doubt_id: str) -> Doubt:
     """Ignores the doubt's status, so that the loser of a claim gets 409 and not 404."""
-    doubt = session.scalar(
-        select(Doubt).where(
-            Doubt.id == doubt_id, is_eligible_expert(expert.id) | (Doubt.expert_id == expert.id)
-        )
-    )
+    doubt = session.scalar(_ELIGIBLE_DOUBT, {"doubt_id": doubt_id, "user_id": expert.id})
     if doubt is None:
         raise DoubtNotFoundError
     return doubt

@@ -10,16 +10,16 @@ from samjho.models.doubts import Doubt, DoubtStatus
 from samjho.models.users import User
 from samjho.schemas.chat import ChatClosure, ChatResponse
 from samjho.services.authorization.accounts import require_active_user
-from samjho.services.authorization.conditions import is_blocked_pair, is_chat_visible
+from samjho.services.authorization.conditions import USER_ID, is_blocked_pair, is_chat_visible
 
 WRITABLE_DURATION_AFTER_SOLVE = timedelta(days=7)
 
-_PARTNER_ID = case((Chat.expert_id == bindparam("user_id"), Doubt.student_id), else_=Chat.expert_id)
+_PARTNER_ID = case((Chat.expert_id == USER_ID, Doubt.student_id), else_=Chat.expert_id)
 _VISIBLE_CHAT = (
     select(Chat, Doubt, User, is_blocked_pair(Chat.expert_id, Doubt.student_id))
     .join_from(Chat, Doubt)
     .join(User, User.id == _PARTNER_ID)
-    .where(Chat.id == bindparam("chat_id"), is_chat_visible(bindparam("user_id")))
+    .where(Chat.id == bindparam("chat_id"), is_chat_visible(USER_ID))
 )
 
 

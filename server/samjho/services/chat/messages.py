@@ -1,6 +1,7 @@
 from datetime import datetime, timedelta
+from functools import cache
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session, joinedload
 
 from samjho.core.errors import ConflictError
@@ -12,15 +13,23 @@ from samjho.schemas.chat import MessagePage, MessageResponse
 from samjho.schemas.events import MessageEvent
 from samjho.schemas.frames import MessageFrame
 from samjho.schemas.media import ImageResponse
+from samjho.services.authorization.conditions import USER_ID
 from samjho.services.chat.access import ChatAccess, get_chat_access, require_writable
 from samjho.services.media.attachments import attach_media
 from samjho.services.notifications.creation import NotificationTarget, notify_about_message
-from samjho.services.pagination import fetch_page
+from samjho.services.pagination import PagedQuery
 from samjho.services.rate_limits import RateLimit, enforce_rate_limit
 
 MESSAGE_PAGE_SIZE = 50
 
 _MESSAGES = select(Message).options(joinedload(Message.media))
+_SENT_MESSAGE = _MESSAGES.filter_by(author_id=USER_ID, client_id=bindparam("client_id"))
+_HISTORY = PagedQuery(
+    _MESSAGES.filter_by(chat_id=bindparam("chat_id")),
+    [Message.id],
+    is_descending=True,
+    page_size=MESSAGE_PAGE_SIZE,
+)
 
 
 def send_message(
@@ -33,14 +42,14 @@ def send_message(
 ) -> MessageResponse:
     """Store `frame` with `masked_body` as its text. A repeated client id returns the first."""
     access = get_chat_access(session, author_id, frame.chat_id, now)
-    earlier = session.scalar(_MESSAGES.filter_by(author_id=author_id, client_id=frame.client_id))
+    earlier = session.scalar(_SENT_MESSAGE, {"user_id": author_id, "client_id": frame.client_id})
     if earlier is not None:
         if earlier.chat_id != frame.chat_id:
             raise ConflictError("client_id_reused", "This message was sent to another chat.")
         return _build_message_response(earlier, access)
     require_writable(access)
     limit = _build_rate_limit(messages_per_minute)
-    enforce_rate_limit(session, limit, Message.author_id == author_id, now)
+    enforce_rate_limit(session, limit, author_id, now)
 
     message = _insert_message(session, author_id, frame, masked_body, now)
     response = _build_message_response(message, access)
@@ -54,20 +63,15 @@ def list_messages(
     session: Session, user_id: str, chat_id: str, cursor: str | None, now: datetime
 ) -> MessagePage:
     access = get_chat_access(session, user_id, chat_id, now)
-    messages, next_cursor = fetch_page(
-        session,
-        _MESSAGES.filter_by(chat_id=chat_id),
-        [Message.id],
-        cursor,
-        is_descending=True,
-        page_size=MESSAGE_PAGE_SIZE,
-    )
+    messages, next_cursor = _HISTORY.fetch_page(session, {"chat_id": chat_id}, cursor)
     items = [_build_message_response(message, access) for message in messages]
     return MessagePage(items=items, next_cursor=next_cursor)
 
 
+@cache
 def _build_rate_limit(messages_per_minute: int) -> RateLimit:
     return RateLimit(
+        Message.author_id,
         Message.sent_at,
         max_count=messages_per_minute,
         window=timedelta(minutes=1),

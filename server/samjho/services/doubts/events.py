@@ -1,5 +1,6 @@
 from datetime import datetime
 
+from sqlalchemy import bindparam
 from sqlalchemy.orm import Session
 
 from samjho.core.events import queue_event
@@ -12,6 +13,8 @@ from samjho.services.notifications.creation import NotificationTarget, create_no
 
 # These events neither add a doubt to the queue nor remove it.
 PARTICIPANT_ONLY_EVENTS = {DoubtEventType.SOLVED, DoubtEventType.REOPENED, DoubtEventType.RATED}
+
+_ELIGIBLE_EXPERT_IDS = select_eligible_expert_ids().where(Doubt.id == bindparam("doubt_id"))
 
 
 def record_doubt_event(
@@ -33,7 +36,7 @@ def record_doubt_event(
     )
     user_ids = [user_id for user_id in (doubt.student_id, doubt.expert_id) if user_id]
     if event_type not in PARTICIPANT_ONLY_EVENTS:
-        user_ids += session.scalars(select_eligible_expert_ids().where(Doubt.id == doubt.id))
+        user_ids += session.scalars(_ELIGIBLE_EXPERT_IDS, {"doubt_id": doubt.id})
     queue_event(session, user_ids, ResourceChangedEvent(resource=Resource.DOUBT, id=doubt.id))
 
 

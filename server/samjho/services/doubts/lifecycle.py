@@ -74,6 +74,6 @@ def _find_available_expert_id(session: Session, doubt: Doubt) -> str | None:
             User.id == doubt.expert_id,
             User.expert_status == ExpertStatus.APPROVED,
             User.deleted_at.is_(None),
-            ~is_blocked_pair(User.id, doubt.student_id),
+            ~is_blocked_pair(doubt.student_id, User.id),
         )
     )

@@ -8,19 +8,35 @@ from samjho.models.users import Role, User
 from samjho.schemas.counts import DoubtCounts
 from samjho.schemas.doubts import DoubtListQuery, DoubtPage, DoubtResponse
 from samjho.services.authorization.accounts import require_active_user
-from samjho.services.authorization.conditions import Condition
+from samjho.services.authorization.conditions import USER_ID, Condition
 from samjho.services.authorization.records import get_visible_doubt
 from samjho.services.doubts.responses import build_doubt_response
 from samjho.services.doubts.search import build_search_conditions
 from samjho.services.doubts.summaries import build_doubt_summaries
-from samjho.services.pagination import fetch_page
+from samjho.services.pagination import PagedQuery
 
 # Lists show the highest rank first.
-STATUS_RANK = case(
+_STATUS_RANK = case(
     {DoubtStatus.ASSIGNED: 3, DoubtStatus.SUBMITTED: 2, DoubtStatus.SOLVED: 1},
     value=Doubt.status,
     else_=0,
 )
+_IS_PARTICIPANT: dict[Role | None, Condition] = {
+    Role.STUDENT: Doubt.student_id == USER_ID,
+    Role.EXPERT: Doubt.expert_id == USER_ID,
+}
+_DOUBTS_BY_ROLE = {
+    role: PagedQuery(
+        select(Doubt.id).where(is_participant),
+        [_STATUS_RANK, Doubt.created_at, Doubt.id],
+        is_descending=True,
+    )
+    for role, is_participant in _IS_PARTICIPANT.items()
+}
+_COUNTS_BY_ROLE = {
+    role: select(Doubt.status, func.count()).where(is_participant).group_by(Doubt.status)
+    for role, is_participant in _IS_PARTICIPANT.items()
+}
 
 
 def get_doubt(session: Session, user_id: str, doubt_id: str, now: datetime) -> DoubtResponse:
@@ -31,36 +47,27 @@ def get_doubt(session: Session, user_id: str, doubt_id: str, now: datetime) -> D
 def list_doubts(session: Session, user_id: str, query: DoubtListQuery, now: datetime) -> DoubtPage:
     """List the doubts that `user_id` asked or holds, by status group and then newest first."""
     user = require_active_user(session, user_id)
-    statement = select(Doubt).where(_is_participant(user))
-    if query.status:
-        statement = statement.where(Doubt.status == query.status)
-    if query.search_query:
-        statement = statement.where(*build_search_conditions(query.search_query))
-    if query.is_bookmarked is not None:
-        is_bookmarked = Doubt.is_bookmarked & (Doubt.student_id == user_id)
-        statement = statement.where(is_bookmarked if query.is_bookmarked else ~is_bookmarked)
-    if query.subject_id:
-        statement = statement.where(Doubt.subject_id == query.subject_id)
-    if query.client_id:
-        statement = statement.where(Doubt.client_id == query.client_id)
-    doubts, next_cursor = fetch_page(
-        session,
-        statement,
-        [STATUS_RANK, Doubt.created_at, Doubt.id],
-        query.cursor,
-        is_descending=True,
+    doubt_ids, next_cursor = _DOUBTS_BY_ROLE[user.role].fetch_page(
+        session, {"user_id": user_id}, query.cursor, _build_filters(query)
     )
-    items = build_doubt_summaries(session, doubts, user, now)
+    items = build_doubt_summaries(session, doubt_ids, user, now)
     return DoubtPage(items=items, next_cursor=next_cursor)
 
 
 def count_doubts_by_status(session: Session, user: User) -> DoubtCounts:
-    rows = session.execute(
-        select(Doubt.status, func.count()).where(_is_participant(user)).group_by(Doubt.status)
-    )
+    rows = session.execute(_COUNTS_BY_ROLE[user.role], {"user_id": user.id})
     return DoubtCounts(**{status.value: count for status, count in rows})
 
 
-def _is_participant(user: User) -> Condition:
-    column = Doubt.student_id if user.role is Role.STUDENT else Doubt.expert_id
-    return column == user.id
+def _build_filters(query: DoubtListQuery) -> list[Condition]:
+    filters = build_search_conditions(query.search_query)
+    if query.status:
+        filters.append(Doubt.status == query.status)
+    if query.is_bookmarked is not None:
+        is_bookmarked = Doubt.is_bookmarked & (Doubt.student_id == USER_ID)
+        filters.append(is_bookmarked if query.is_bookmarked else ~is_bookmarked)
+    if query.subject_id:
+        filters.append(Doubt.subject_id == query.subject_id)
+    if query.client_id:
+        filters.append(Doubt.client_id == query.client_id)
+    return filters

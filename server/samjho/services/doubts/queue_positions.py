@@ -1,8 +1,8 @@
-from sqlalchemy import func, select, tuple_
-from sqlalchemy.orm import Session, aliased
+from sqlalchemy import case, func, select, tuple_
+from sqlalchemy.orm import aliased
 
 from samjho.models.doubts import Doubt, DoubtStatus
-from samjho.services.authorization.conditions import select_eligible_expert_ids
+from samjho.services.authorization.conditions import USER_ID, select_eligible_expert_ids
 
 _EARLIER_DOUBT = aliased(Doubt)
 _POSITION = (
@@ -15,17 +15,12 @@ _POSITION = (
     )
     .scalar_subquery()
 )
-_COVERED_DOUBT_POSITIONS = select(Doubt.id, _POSITION.label("position")).where(
-    Doubt.status == DoubtStatus.SUBMITTED, select_eligible_expert_ids().exists()
+_HAS_POSITION = (
+    (Doubt.student_id == USER_ID)
+    & (Doubt.status == DoubtStatus.SUBMITTED)
+    & select_eligible_expert_ids().exists()
 )
 
-
-def get_queue_positions(session: Session, student_id: str, doubt_ids: list[str]) -> dict[str, int]:
-    """Rank the student's open doubts among those of the same subject and board, from 1.
-
-    A doubt that no expert covers has no position.
-    """
-    statement = _COVERED_DOUBT_POSITIONS.where(
-        Doubt.student_id == student_id, Doubt.id.in_(doubt_ids)
-    )
-    return {row.id: row.position for row in session.execute(statement)}
+# The rank, from 1, of the user's own open `Doubt` among those of the same subject and board.
+# NULL for any other doubt, and for one that no expert covers.
+QUEUE_POSITION = case((_HAS_POSITION, _POSITION))

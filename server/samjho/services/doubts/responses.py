@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session, joinedload
 
 from samjho.models.chat import Chat
@@ -11,17 +11,41 @@ from samjho.models.users import User
 from samjho.schemas.doubts import DoubtEventResponse, DoubtResponse
 from samjho.schemas.media import ImageResponse
 from samjho.schemas.solutions import BlockResponse, SolutionResponse
-from samjho.services.authorization.conditions import is_chat_visible
+from samjho.services.authorization.conditions import USER_ID, is_chat_visible
 from samjho.services.doubts.summaries import build_doubt_summaries
+
+_IMAGES = (
+    select(Media)
+    .join(DoubtImage)
+    .where(DoubtImage.doubt_id == bindparam("doubt_id"))
+    .order_by(DoubtImage.position)
+)
+_SOLUTIONS = (
+    select(Solution)
+    .filter_by(doubt_id=bindparam("doubt_id"))
+    .options(
+        joinedload(Solution.expert), joinedload(Solution.blocks).joinedload(SolutionBlock.media)
+    )
+    .order_by(Solution.id.desc())
+)
+_IS_EVENT_CHAT = (Chat.doubt_id == Doubt.id) & (Chat.expert_id == DoubtEvent.expert_id)
+_TIMELINE = (
+    select(DoubtEvent, User.display_name, Chat.id)
+    .join_from(DoubtEvent, Doubt)
+    .outerjoin(User, User.id == DoubtEvent.expert_id)
+    .outerjoin(Chat, _IS_EVENT_CHAT & is_chat_visible(USER_ID))
+    .where(DoubtEvent.doubt_id == bindparam("doubt_id"))
+    .order_by(DoubtEvent.id)
+)
 
 
 def build_doubt_response(
     session: Session, doubt: Doubt, viewer: User, now: datetime
 ) -> DoubtResponse:
-    [summary] = build_doubt_summaries(session, [doubt], viewer, now)
+    [summary] = build_doubt_summaries(session, [doubt.id], viewer, now)
     solutions = _list_solutions_newest_first(session, doubt)
     return DoubtResponse(
-        **dict(summary),
+        **vars(summary),
         images=_list_images(session, doubt),
         solution=solutions[0] if solutions else None,
         earlier_solutions=solutions[1:],
@@ -30,24 +54,12 @@ def build_doubt_response(
 
 
 def _list_images(session: Session, doubt: Doubt) -> list[ImageResponse]:
-    images = session.scalars(
-        select(Media)
-        .join(DoubtImage)
-        .where(DoubtImage.doubt_id == doubt.id)
-        .order_by(DoubtImage.position)
-    )
+    images = session.scalars(_IMAGES, {"doubt_id": doubt.id})
     return [ImageResponse.model_validate(image) for image in images]
 
 
 def _list_solutions_newest_first(session: Session, doubt: Doubt) -> list[SolutionResponse]:
-    solutions = session.scalars(
-        select(Solution)
-        .filter_by(doubt_id=doubt.id)
-        .options(
-            joinedload(Solution.expert), joinedload(Solution.blocks).joinedload(SolutionBlock.media)
-        )
-        .order_by(Solution.id.desc())
-    ).unique()
+    solutions = session.scalars(_SOLUTIONS, {"doubt_id": doubt.id}).unique()
     return [
         SolutionResponse(
             id=solution.id,
@@ -62,15 +74,7 @@ def _list_solutions_newest_first(session: Session, doubt: Doubt) -> list[Solutio
 
 
 def _list_timeline(session: Session, doubt: Doubt, viewer: User) -> list[DoubtEventResponse]:
-    is_event_chat = (Chat.doubt_id == Doubt.id) & (Chat.expert_id == DoubtEvent.expert_id)
-    rows = session.execute(
-        select(DoubtEvent, User.display_name, Chat.id)
-        .join_from(DoubtEvent, Doubt)
-        .outerjoin(User, User.id == DoubtEvent.expert_id)
-        .outerjoin(Chat, is_event_chat & is_chat_visible(viewer.id))
-        .where(DoubtEvent.doubt_id == doubt.id)
-        .order_by(DoubtEvent.id)
-    )
+    rows = session.execute(_TIMELINE, {"doubt_id": doubt.id, "user_id": viewer.id})
     return [
         DoubtEventResponse(
             id=event.id,

@@ -42,6 +42,7 @@ def publish_solution(
         Solution(
             doubt_id=doubt_id,
             expert=expert,
+            student_id=doubt.student_id,
             client_id=request.client_id,
             blocks=blocks,
             published_at=now,

@@ -1,17 +1,28 @@
 from datetime import datetime
 
-from sqlalchemy import case, extract, func, select
+from sqlalchemy import Select, case, extract, func, select
 from sqlalchemy.orm import Session
 
 from samjho.models.homework import Homework
 from samjho.models.users import Role, User
 from samjho.schemas.homework import HomeworkListQuery, HomeworkPage, HomeworkResponse
 from samjho.services.authorization.accounts import require_active_user
-from samjho.services.authorization.conditions import is_homework_visible
+from samjho.services.authorization.conditions import USER_ID, Condition
 from samjho.services.authorization.records import get_visible_homework
 from samjho.services.homework.responses import build_homework_response, build_homework_summaries
-from samjho.services.homework.status import NEEDS_REVIEW, NEEDS_SUBMISSION, build_status_expression
-from samjho.services.pagination import fetch_page
+from samjho.services.homework.status import IS_PAST_DUE, NEEDS_REVIEW, NEEDS_SUBMISSION, STATUS
+from samjho.services.pagination import PagedQuery
+
+_DUE_SECONDS = extract("epoch", Homework.due_at)
+_SORT_KEYS = (IS_PAST_DUE, case((IS_PAST_DUE, -_DUE_SECONDS), else_=_DUE_SECONDS), Homework.id)
+_HOMEWORK_BY_ROLE: dict[Role | None, PagedQuery[str]] = {
+    role: PagedQuery(select(Homework.id).where(column == USER_ID), _SORT_KEYS, is_descending=False)
+    for role, column in ((Role.STUDENT, Homework.student_id), (Role.EXPERT, Homework.expert_id))
+}
+_OPEN_COUNT_BY_ROLE: dict[Role | None, Select[int]] = {
+    Role.STUDENT: select(func.count()).where(Homework.student_id == USER_ID, NEEDS_SUBMISSION),
+    Role.EXPERT: select(func.count()).where(Homework.expert_id == USER_ID, NEEDS_REVIEW),
+}
 
 
 def get_homework(
@@ -27,24 +38,18 @@ def list_homework(
 ) -> HomeworkPage:
     """List upcoming homework, soonest first, and then past homework, latest first."""
     user = require_active_user(session, user_id)
-    statement = select(Homework).where(is_homework_visible(user_id))
+    filters: list[Condition] = []
     if query.status:
-        statement = statement.where(build_status_expression(now) == query.status.value)
+        filters.append(STATUS.in_([query.status.value]))
     if query.needs_review:
-        statement = statement.where(NEEDS_REVIEW)
-    is_past = Homework.due_at < now
-    due_seconds = extract("epoch", Homework.due_at)
-    sort_keys = [is_past, case((is_past, -due_seconds), else_=due_seconds), Homework.id]
-    homework_rows, next_cursor = fetch_page(
-        session, statement, sort_keys, query.cursor, is_descending=False
+        filters.append(NEEDS_REVIEW)
+    homework_ids, next_cursor = _HOMEWORK_BY_ROLE[user.role].fetch_page(
+        session, {"user_id": user_id, "now": now}, query.cursor, filters
     )
-    items = build_homework_summaries(session, homework_rows, user, now)
+    items = build_homework_summaries(session, homework_ids, user, now)
     return HomeworkPage(items=items, next_cursor=next_cursor)
 
 
 def count_open_homework(session: Session, user: User) -> int:
     """Count the homework that is waiting for `user`: to hand in, or to review."""
-    is_waiting = NEEDS_SUBMISSION if user.role is Role.STUDENT else NEEDS_REVIEW
-    return session.scalars(
-        select(func.count(Homework.id)).where(is_homework_visible(user.id), is_waiting)
-    ).one()
+    return session.scalars(_OPEN_COUNT_BY_ROLE[user.role], {"user_id": user.id}).one()

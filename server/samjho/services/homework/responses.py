@@ -1,10 +1,11 @@
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session, joinedload
 
 from samjho.models.homework import Homework, HomeworkImage, Submission, SubmissionImage
 from samjho.models.media import Media
+from samjho.models.subjects import Subject
 from samjho.models.users import Role, User
 from samjho.schemas.homework import (
     HomeworkAction,
@@ -15,8 +16,7 @@ from samjho.schemas.homework import (
 )
 from samjho.schemas.media import ImageResponse
 from samjho.services.homework import status
-from samjho.services.subjects import get_subject_names
-from samjho.services.users import get_display_names
+from samjho.services.users import select_display_name
 
 SUBMISSIONS_WITH_IMAGES = select(Submission).options(
     joinedload(Submission.images).options(
@@ -24,11 +24,27 @@ SUBMISSIONS_WITH_IMAGES = select(Submission).options(
     )
 )
 
+_SUMMARY_ROWS = (
+    select(
+        Homework,
+        select_display_name(Homework.expert_id).label("expert_name"),
+        select_display_name(Homework.student_id).label("student_name"),
+        Subject.name.label("subject_name"),
+        status.STATUS.label("status"),
+        status.SUBMISSION_COUNT.label("submission_count"),
+        status.LAST_SUBMITTED_AT.label("last_submitted_at"),
+        status.GRADE.label("grade"),
+        status.IS_OPEN.label("is_open"),
+    )
+    .join_from(Homework, Subject)
+    .where(Homework.id.in_(bindparam("homework_ids")))
+)
+
 
 def build_homework_response(
     session: Session, homework: Homework, viewer: User, now: datetime
 ) -> HomeworkResponse:
-    [summary] = build_homework_summaries(session, [homework], viewer, now)
+    [summary] = build_homework_summaries(session, [homework.id], viewer, now)
     images = session.scalars(
         select(Media)
         .join(HomeworkImage)
@@ -39,7 +55,7 @@ def build_homework_response(
         SUBMISSIONS_WITH_IMAGES.filter_by(homework_id=homework.id).order_by(Submission.id.desc())
     ).unique()
     return HomeworkResponse(
-        **dict(summary),
+        **vars(summary),
         image_ids=[image.id for image in images],
         images=[ImageResponse.model_validate(image) for image in images],
         submissions=[build_submission_response(submission, homework) for submission in submissions],
@@ -47,41 +63,24 @@ def build_homework_response(
 
 
 def build_homework_summaries(
-    session: Session, homework_rows: list[Homework], viewer: User, now: datetime
+    session: Session, homework_ids: list[str], viewer: User, now: datetime
 ) -> list[HomeworkSummary]:
-    """Build list rows for `viewer`. The query count does not depend on `len(homework_rows)`."""
-    progress_rows = session.execute(
-        select(
-            Homework.id,
-            status.build_status_expression(now).label("status"),
-            status.SUBMISSION_COUNT.label("submission_count"),
-            status.LAST_SUBMITTED_AT.label("last_submitted_at"),
-            status.GRADE.label("grade"),
-            status.IS_OPEN.label("is_open"),
-        ).where(Homework.id.in_(homework.id for homework in homework_rows))
-    )
-    progress_by_id = {progress.id: progress for progress in progress_rows}
-    user_ids = [user_id for row in homework_rows for user_id in (row.student_id, row.expert_id)]
-    user_names = get_display_names(session, user_ids)
-    subject_names = get_subject_names(session)
-    summaries = []
-    for homework in homework_rows:
-        progress = progress_by_id[homework.id]
-        actions = _list_open_actions(viewer, progress.submission_count) if progress.is_open else []
-        summaries.append(
-            HomeworkSummary(
-                **dict(HomeworkFields.model_validate(homework)),
-                expert_name=user_names[homework.expert_id],
-                student_name=user_names[homework.student_id],
-                subject_name=subject_names[homework.subject_id],
-                status=progress.status,
-                submission_count=progress.submission_count,
-                last_submitted_at=progress.last_submitted_at,
-                grade=progress.grade,
-                allowed_actions=actions,
-            )
+    """Build list rows for `viewer`. The query count does not depend on `len(homework_ids)`."""
+    summaries = {
+        row.Homework.id: HomeworkSummary(
+            **vars(HomeworkFields.model_validate(row.Homework)),
+            expert_name=row.expert_name,
+            student_name=row.student_name,
+            subject_name=row.subject_name,
+            status=row.status,
+            submission_count=row.submission_count,
+            last_submitted_at=row.last_submitted_at,
+            grade=row.grade,
+            allowed_actions=_list_open_actions(viewer, row.submission_count) if row.is_open else [],
         )
-    return summaries
+        for row in session.execute(_SUMMARY_ROWS, {"homework_ids": homework_ids, "now": now})
+    }
+    return [summaries[homework_id] for homework_id in homework_ids]
 
 
 def build_submission_response(submission: Submission, homework: Homework) -> SubmissionResponse:

@@ -1,15 +1,13 @@
 """The progress of a `Homework` row as SQL expressions, shared by filters and responses."""
 
-from datetime import datetime
-
-from sqlalchemy import ColumnElement, case, func, select
+from sqlalchemy import ColumnElement, bindparam, case, func, select
 
 from samjho.models.homework import Homework, Submission
 from samjho.schemas.homework import HomeworkStatus
 
 _IS_OWN_SUBMISSION = Submission.homework_id == Homework.id
 
-SUBMISSION_COUNT = select(func.count(Submission.id)).where(_IS_OWN_SUBMISSION).scalar_subquery()
+SUBMISSION_COUNT = select(func.count()).where(_IS_OWN_SUBMISSION).scalar_subquery()
 LAST_SUBMITTED_AT = (
     select(func.max(Submission.submitted_at)).where(_IS_OWN_SUBMISSION).scalar_subquery()
 )
@@ -20,12 +18,12 @@ IS_OPEN = Homework.closed_at.is_(None) & GRADE.is_(None)
 NEEDS_SUBMISSION = IS_OPEN & LAST_SUBMITTED_AT.is_(None)
 NEEDS_REVIEW = IS_OPEN & LAST_SUBMITTED_AT.is_not(None)
 
-
-def build_status_expression(now: datetime) -> ColumnElement[str]:
-    return case(
-        (GRADE.is_not(None), HomeworkStatus.REVIEWED.value),
-        (Homework.due_at < LAST_SUBMITTED_AT, HomeworkStatus.LATE.value),
-        (LAST_SUBMITTED_AT.is_not(None), HomeworkStatus.SUBMITTED.value),
-        (Homework.due_at < now, HomeworkStatus.LATE.value),
-        else_=HomeworkStatus.PENDING.value,
-    )
+# These two need the `now` parameter.
+IS_PAST_DUE = Homework.due_at < bindparam("now")
+STATUS: ColumnElement[str] = case(
+    (GRADE.is_not(None), HomeworkStatus.REVIEWED.value),
+    (Homework.due_at < LAST_SUBMITTED_AT, HomeworkStatus.LATE.value),
+    (LAST_SUBMITTED_AT.is_not(None), HomeworkStatus.SUBMITTED.value),
+    (IS_PAST_DUE, HomeworkStatus.LATE.value),
+    else_=HomeworkStatus.PENDING.value,
+)

@@ -1,10 +1,12 @@
 from collections.abc import Sequence
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from samjho.core.errors import InvalidInputError
 from samjho.models.media import Media, MediaKind
+
+_MEDIA = select(Media).where(Media.id.in_(bindparam("media_ids")))
 
 
 def attach_media(
@@ -14,8 +16,11 @@ def attach_media(
 
     Raises `InvalidInputError` on `field` unless each is an upload of `kind` by `owner_id`.
     """
-    statement = select(Media).filter_by(owner_id=owner_id, kind=kind).where(Media.id.in_(media_ids))
-    media_by_id = {media.id: media for media in session.scalars(statement) if media.is_available}
+    media_by_id = {
+        media.id: media
+        for media in session.scalars(_MEDIA, {"media_ids": media_ids})
+        if media.owner_id == owner_id and media.kind is kind and media.is_available
+    }
     if media_by_id.keys() != set(media_ids):
         raise InvalidInputError(
             "unknown_media", "One of the files didn’t reach us. Add it again.", field=field

@@ -1,3 +1,4 @@
+import math
 from io import BytesIO
 from typing import BinaryIO
 
@@ -52,6 +53,8 @@ def _decode_image(content: bytes) -> Image.Image:
         image = Image.open(BytesIO(content), formats=["JPEG", "PNG", "WEBP"])
         if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
             raise TooManyPixelsError
+        # Decodes a large JPEG at a fraction of its size. Other formats ignore it.
+        image.draft(None, _get_stored_size(image))
         image.load()
         ImageOps.exif_transpose(image, in_place=True)
     except Image.DecompressionBombError as error:
@@ -65,6 +68,11 @@ def _decode_image(content: bytes) -> Image.Image:
             "damaged_image", "That photo is damaged. Try taking it again."
         ) from error
     return image
+
+
+def _get_stored_size(image: Image.Image) -> tuple[int, int]:
+    scale = min(MAX_SIDE_PIXELS / max(image.size), 1)
+    return math.ceil(image.width * scale), math.ceil(image.height * scale)
 
 
 def _flatten_onto_white(source: Image.Image) -> Image.Image:

@@ -12,6 +12,7 @@ from samjho.services.media.processed_file import ProcessedFile
 from samjho.services.rate_limits import RateLimit, enforce_rate_limit
 
 UPLOAD_LIMIT = RateLimit(
+    Media.owner_id,
     Media.created_at,
     max_count=300,
     window=timedelta(hours=1),
@@ -27,7 +28,7 @@ def authorize_upload(
     media = session.scalar(select(Media).filter_by(owner_id=owner_id, client_id=request.client_id))
     if media is not None:
         return _build_upload_response(media)
-    enforce_rate_limit(session, UPLOAD_LIMIT, Media.owner_id == owner_id, now)
+    enforce_rate_limit(session, UPLOAD_LIMIT, owner_id, now)
     if request.source_media_id:
         source = get_visible_media(session, owner, request.source_media_id)
         if source.kind is not MediaKind.IMAGE or not source.is_attached:

@@ -10,10 +10,17 @@ from samjho.models.users import Role, User, UserBlock
 from samjho.schemas.events import Resource, ResourceChangedEvent
 from samjho.schemas.moderation import BlockedUserPage, BlockedUserResponse
 from samjho.services.authorization.accounts import require_active_user
+from samjho.services.authorization.conditions import USER_ID
 from samjho.services.authorization.records import get_visible_user
 from samjho.services.doubts.unassignment import release_expert_doubts
 from samjho.services.homework.closure import close_unreviewed_homework
-from samjho.services.pagination import fetch_page
+from samjho.services.pagination import PagedQuery
+
+_BLOCKED_USERS = PagedQuery(
+    select(User).where(User.id.in_(select(UserBlock.blocked_id).filter_by(blocker_id=USER_ID))),
+    [User.display_name, User.id],
+    is_descending=False,
+)
 
 
 def block_user(session: Session, blocker_id: str, blocked_id: str, now: datetime) -> None:
@@ -37,14 +44,7 @@ def unblock_user(session: Session, blocker_id: str, blocked_id: str) -> None:
 
 def list_blocked_users(session: Session, blocker_id: str, cursor: str | None) -> BlockedUserPage:
     require_active_user(session, blocker_id)
-    blocked_ids = select(UserBlock.blocked_id).filter_by(blocker_id=blocker_id)
-    users, next_cursor = fetch_page(
-        session,
-        select(User).where(User.id.in_(blocked_ids)),
-        [User.display_name, User.id],
-        cursor,
-        is_descending=False,
-    )
+    users, next_cursor = _BLOCKED_USERS.fetch_page(session, {"user_id": blocker_id}, cursor)
     items = [BlockedUserResponse.model_validate(user) for user in users]
     return BlockedUserPage(items=items, next_cursor=next_cursor)
 

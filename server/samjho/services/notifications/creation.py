@@ -1,15 +1,20 @@
 from dataclasses import dataclass
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from samjho.core.events import queue_event
 from samjho.models.notifications import Notification, NotificationTargetType, NotificationType
 from samjho.models.users import User
 from samjho.schemas.events import NotificationEvent
+from samjho.services.authorization.conditions import USER_ID
 from samjho.services.notifications.preferences import is_category_enabled
 from samjho.services.notifications.responses import build_notification_response
+
+_UNREAD_NOTIFICATION = select(Notification).filter_by(
+    user_id=USER_ID, is_read=False, target_id=bindparam("target_id")
+)
 
 
 @dataclass(frozen=True)
@@ -47,9 +52,7 @@ def notify_about_message(
     session: Session, user_id: str, chat: NotificationTarget, author: User, now: datetime
 ) -> None:
     """Create the chat's one unread `new_message` notification, or count the message into it."""
-    notification = session.scalar(
-        select(Notification).filter_by(user_id=user_id, is_read=False, target_id=chat.id)
-    )
+    notification = session.scalar(_UNREAD_NOTIFICATION, {"user_id": user_id, "target_id": chat.id})
     if notification is None:
         create_notification(session, user_id, NotificationType.NEW_MESSAGE, chat, now, author)
         return
