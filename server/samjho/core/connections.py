@@ -20,16 +20,25 @@ class Connection:
 
     def __init__(self, claims: TokenClaims) -> None:
         self.claims = claims
-        self.frames: asyncio.Queue[str] = asyncio.Queue(MAX_QUEUED_FRAME_COUNT)
+        # An empty `asyncio.Queue` would take three times the memory of these two.
+        self._frames: list[str] = []
+        self._has_frames = asyncio.Event()
         # The socket's tasks run inside this scope.
         self.cancel_scope = CancelScope()
         self.close_code: CloseCode | None = None
 
     def send_frame(self, frame: str) -> None:
-        if self.frames.full():
+        if len(self._frames) >= MAX_QUEUED_FRAME_COUNT:
             self.close(CloseCode.TRY_AGAIN_LATER)
         else:
-            self.frames.put_nowait(frame)
+            self._frames.append(frame)
+            self._has_frames.set()
+
+    async def dequeue_frame(self) -> str:
+        if not self._frames:
+            self._has_frames.clear()
+            await self._has_frames.wait()
+        return self._frames.pop(0)
 
     def close(self, code: CloseCode) -> None:
         self.close_code = code

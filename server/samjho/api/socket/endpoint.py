@@ -1,10 +1,12 @@
+import asyncio
 from contextlib import suppress
 
 import anyio
+from anyio.lowlevel import checkpoint
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
 
-from samjho.api.dependencies import ContextDep
+from samjho.api.dependencies import get_context
 from samjho.api.socket.frames import handle_frame
 from samjho.core.connections import CloseCode, Connection
 from samjho.core.context import AppContext
@@ -20,8 +22,8 @@ CLOSE_TIMEOUT_SECONDS = 1
 router = APIRouter()
 
 
-@router.websocket("/ws")
-async def serve_socket(websocket: WebSocket, context: ContextDep) -> None:
+async def serve_socket(websocket: WebSocket) -> None:
+    context = await get_context(websocket)
     # A close before `accept` reaches the app as a network failure, without its code.
     await websocket.accept()
     with suppress(WebSocketDisconnect):
@@ -33,6 +35,10 @@ async def serve_socket(websocket: WebSocket, context: ContextDep) -> None:
         if close_code is not None:
             with anyio.move_on_after(CLOSE_TIMEOUT_SECONDS):
                 await websocket.close(close_code)
+
+
+# A plain Starlette route: FastAPI would keep its dependency state for the life of each socket.
+router.add_websocket_route("/ws", serve_socket)
 
 
 async def _receive_claims(websocket: WebSocket, context: AppContext) -> TokenClaims:
@@ -53,16 +59,17 @@ async def _run_connection(
         await context.database.run_read_transaction(require_auth_session, claims)
         await websocket.send_text(AuthenticatedEvent().model_dump_json())
         with connection.cancel_scope:
-            async with anyio.create_task_group() as tasks:
-                tasks.start_soon(_send_frames, websocket, context, connection)
-                tasks.start_soon(_receive_frames, websocket, context, connection)
+            # AnyIO's task group would add several KiB to every idle socket.
+            async with asyncio.TaskGroup() as tasks:
+                tasks.create_task(_send_frames(websocket, context, connection))
+                await _receive_frames(websocket, context, connection)
         return connection.close_code
 
 
 async def _send_frames(websocket: WebSocket, context: AppContext, connection: Connection) -> None:
     with suppress(WebSocketDisconnect):
         while True:
-            frame = await connection.frames.get()
+            frame = await connection.dequeue_frame()
             if not _check_token_expiry(context, connection):
                 break
             await websocket.send_text(frame)
@@ -78,6 +85,8 @@ async def _receive_frames(
             if not _check_token_expiry(context, connection):
                 break
             await handle_frame(context, connection, text)
+            # Buffered frames arrive without a suspension, so a burst would starve every other task.
+            await checkpoint()
     connection.cancel_scope.cancel()
 
 

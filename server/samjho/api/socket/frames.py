@@ -1,5 +1,6 @@
 from pydantic import TypeAdapter, ValidationError
 
+from samjho.api.contact_screening import mask_text
 from samjho.api.validation_messages import describe_validation_issue
 from samjho.core.connections import CloseCode, Connection
 from samjho.core.context import AppContext
@@ -22,7 +23,6 @@ from samjho.schemas.frames import (
 from samjho.services.chat.access import get_typing_recipient_id
 from samjho.services.chat.messages import send_message
 from samjho.services.chat.receipts import mark_messages_read
-from samjho.services.masking import mask_contact_details
 
 FRAME_ADAPTER: TypeAdapter[ClientFrame] = TypeAdapter(ClientFrame)
 
@@ -55,7 +55,7 @@ async def handle_frame(context: AppContext, connection: Connection, text: str) -
 
 async def _handle_message(context: AppContext, connection: Connection, frame: MessageFrame) -> None:
     user_id = connection.claims.user_id
-    masked_body = frame.body and mask_contact_details(frame.body)
+    masked_body = frame.body and await mask_text(frame.body)
     message = await context.database.run_write_transaction(
         send_message,
         user_id,
