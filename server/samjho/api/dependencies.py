@@ -13,6 +13,8 @@ from samjho.core.errors import InvalidTokenError
 from samjho.core.tokens import TokenClaims, decode_token
 from samjho.services.auth.sessions import require_auth_session
 
+BEARER_SCHEME = HTTPBearer(auto_error=False)
+
 
 async def get_context(connection: HTTPConnection) -> AppContext:
     context: AppContext = connection.app.state.context
@@ -20,13 +22,19 @@ async def get_context(connection: HTTPConnection) -> AppContext:
 
 
 ContextDep = Annotated[AppContext, Depends(get_context)]
-BearerDep = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+BearerDep = Annotated[HTTPAuthorizationCredentials | None, Depends(BEARER_SCHEME)]
+
+
+def decode_bearer_token(
+    context: AppContext, bearer: HTTPAuthorizationCredentials | None
+) -> TokenClaims:
+    if bearer is None:
+        raise InvalidTokenError
+    return decode_token(bearer.credentials, context.settings.token_secret, context.clock())
 
 
 async def authenticate_request(context: ContextDep, bearer: BearerDep) -> TokenClaims:
-    if bearer is None:
-        raise InvalidTokenError
-    claims = decode_token(bearer.credentials, context.settings.token_secret, context.clock())
+    claims = decode_bearer_token(context, bearer)
     await context.database.run_read_transaction(require_auth_session, claims)
     return claims
 

@@ -2,21 +2,22 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends
 
-from samjho.api.contact_screening import report_contact_details
+from samjho.api.contact_screening import mask_text, report_contact_details
 from samjho.api.dependencies import DatabaseDep, NowDep, UserIdDep
+from samjho.api.large_body_routes import build_large_body_route_class
 from samjho.models.reports import ReportTargetType
 from samjho.schemas.doubts import DoubtResponse, RatingRequest, ReasonRequest
 from samjho.schemas.events import Resource
 from samjho.schemas.solutions import SolutionRequest
+from samjho.services.authorization.accounts import require_expert
 from samjho.services.doubts import claims, lifecycle, solutions
-from samjho.services.masking import mask_contact_details
 from samjho.services.reports import ReportedContent
 
 router = APIRouter(prefix="/doubts/{doubt_id}", tags=[Resource.DOUBT])
 
 
 async def get_masked_reason(body: ReasonRequest | None = None) -> str | None:
-    return mask_contact_details(body.reason) if body and body.reason else None
+    return await mask_text(body.reason) if body and body.reason else None
 
 
 ReasonDep = Annotated[str | None, Depends(get_masked_reason)]
@@ -38,7 +39,6 @@ async def release_doubt(
     )
 
 
-@router.post("/solution")
 async def publish_solution(
     doubt_id: str, body: SolutionRequest, user_id: UserIdDep, database: DatabaseDep, now: NowDep
 ) -> DoubtResponse:
@@ -50,6 +50,14 @@ async def publish_solution(
         content = ReportedContent(ReportTargetType.SOLUTION, solution.id, solution.expert_id, text)
         await report_contact_details(database, content, now)
     return doubt
+
+
+router.add_api_route(
+    "/solution",
+    publish_solution,
+    methods=["POST"],
+    route_class_override=build_large_body_route_class(require_expert),
+)
 
 
 @router.post("/cancel")

@@ -1,3 +1,4 @@
+import logging
 from collections.abc import Mapping
 from typing import Any
 
@@ -17,6 +18,11 @@ HTTP_ERRORS = {
     413: ErrorResponse(code="body_too_large", message="That’s too large to send."),
 }
 DEFAULT_HTTP_ERROR = ErrorResponse(code="bad_request", message="We couldn’t read that request.")
+STORAGE_ERROR = ErrorResponse(
+    code="storage_unavailable", message="We couldn’t save that file. Try again later."
+)
+
+logger = logging.getLogger(__name__)
 
 
 def register_error_handlers(app: FastAPI) -> None:
@@ -39,8 +45,16 @@ def register_error_handlers(app: FastAPI) -> None:
         body = ErrorResponse(code="invalid_input", message=message, field_errors=field_errors)
         return JSONResponse(body.model_dump(), 422)
 
+    @app.exception_handler(OSError)
+    async def handle_storage_error(_: Request, error: OSError) -> JSONResponse:
+        logger.error("File storage failed: %s", error)
+        return JSONResponse(STORAGE_ERROR.model_dump(), 503)
+
     @app.exception_handler(HTTPException)
-    async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
+    async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+        # FastAPI reports a failure to spool an upload as a 400, which the app would not retry.
+        if isinstance(error.__cause__, OSError):
+            return await handle_storage_error(request, error.__cause__)
         body = HTTP_ERRORS.get(error.status_code, DEFAULT_HTTP_ERROR)
         return JSONResponse(body.model_dump(), error.status_code, error.headers)
 

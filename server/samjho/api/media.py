@@ -5,14 +5,16 @@ from fastapi import APIRouter, Form
 from fastapi.responses import FileResponse
 
 from samjho.api.dependencies import ContextDep, NowDep, UserIdDep
+from samjho.api.large_body_routes import build_large_body_route_class
 from samjho.core.context import AppContext
 from samjho.core.file_storage import Variant
 from samjho.models.base import generate_id
 from samjho.models.media import MediaKind
 from samjho.schemas.media import UploadRequest, UploadResponse
+from samjho.services.authorization.accounts import require_active_user
 from samjho.services.media.audio import process_audio
 from samjho.services.media.downloads import authorize_download
-from samjho.services.media.images import process_image
+from samjho.services.media.images import THUMBNAIL_MIME, process_image
 from samjho.services.media.uploads import authorize_upload, record_upload
 
 # The app caches files per account. An HTTP cache would outlive sign-out on a shared phone.
@@ -21,7 +23,6 @@ DOWNLOAD_HEADERS = {"Cache-Control": "private, no-store", "X-Content-Type-Option
 router = APIRouter(prefix="/media")
 
 
-@router.post("")
 async def upload_media(
     body: Annotated[UploadRequest, Form(media_type="multipart/form-data")],
     user_id: UserIdDep,
@@ -47,12 +48,28 @@ async def upload_media(
     return upload
 
 
-@router.get("/{media_id}", response_class=FileResponse)
+router.add_api_route(
+    "",
+    upload_media,
+    methods=["POST"],
+    route_class_override=build_large_body_route_class(require_active_user),
+)
+
+
+@router.get(
+    "/{media_id}",
+    response_class=FileResponse,
+    responses={200: {"content": {"image/jpeg": {}, "image/png": {}, "audio/mp4": {}}}},
+)
 async def download_media(media_id: str, user_id: UserIdDep, context: ContextDep) -> FileResponse:
     return await _build_file_response(context, user_id, media_id, "original")
 
 
-@router.get("/{media_id}/thumbnail", response_class=FileResponse)
+@router.get(
+    "/{media_id}/thumbnail",
+    response_class=FileResponse,
+    responses={200: {"content": {THUMBNAIL_MIME: {}}}},
+)
 async def download_thumbnail(
     media_id: str, user_id: UserIdDep, context: ContextDep
 ) -> FileResponse:

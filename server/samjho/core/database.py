@@ -1,6 +1,7 @@
 import asyncio
 import logging
 import sqlite3
+import time
 from collections.abc import Callable, Iterator
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
@@ -21,7 +22,8 @@ T = TypeVar("T")
 
 READ_CONNECTION_COUNT = 4
 BUSY_TIMEOUT_MILLISECONDS = 5000
-RETRYABLE_ERROR_CODES = {sqlite3.SQLITE_BUSY, sqlite3.SQLITE_FULL}
+RETRYABLE_ERROR_CODES = {sqlite3.SQLITE_BUSY, sqlite3.SQLITE_FULL, sqlite3.SQLITE_IOERR}
+PRIMARY_ERROR_CODE_MASK = 0xFF
 
 logger = logging.getLogger(__name__)
 
@@ -42,7 +44,7 @@ class Database:
         self, function: Callable[Concatenate[Session, P], T], *args: P.args, **kwargs: P.kwargs
     ) -> T:
         def run_transaction() -> T:
-            with self._readers.begin_session() as session:
+            with self._readers.begin_session(BUSY_TIMEOUT_MILLISECONDS) as session:
                 return function(session, *args, **kwargs)
 
         return await asyncio.wrap_future(self._readers.executor.submit(run_transaction))
@@ -52,9 +54,13 @@ class Database:
     ) -> T:
         """Commit the work of `function`, then send the socket events that it queued."""
         loop = asyncio.get_running_loop()
+        enqueue_time = time.monotonic()
 
         def run_transaction() -> T:
-            with self._writer.begin_session() as session:
+            # Time in the queue counts, or the nth write behind a held lock would wait n timeouts.
+            queued_milliseconds = int((time.monotonic() - enqueue_time) * 1000)
+            timeout_milliseconds = max(BUSY_TIMEOUT_MILLISECONDS - queued_milliseconds, 0)
+            with self._writer.begin_session(timeout_milliseconds) as session:
                 result = function(session, *args, **kwargs)
             # Scheduled here, so that events keep commit order and outlive a cancelled caller.
             for user_ids, frame in get_queued_events(session):
@@ -78,10 +84,12 @@ class _TransactionPool:
         )
 
     @contextmanager
-    def begin_session(self) -> Iterator[Session]:
+    def begin_session(self, busy_timeout_milliseconds: int) -> Iterator[Session]:
         try:
-            with Session(self._engine, expire_on_commit=False) as session, session.begin():
-                yield session
+            with self._engine.connect() as connection:
+                connection.connection.execute(f"PRAGMA busy_timeout={busy_timeout_milliseconds}")
+                with Session(connection, expire_on_commit=False) as session, session.begin():
+                    yield session
         except OperationalError as error:
             if _is_retryable(error):
                 logger.error("Transaction failed: %s", error.orig)
@@ -97,7 +105,10 @@ class _TransactionPool:
 
 def _is_retryable(error: OperationalError) -> bool:
     cause = error.orig
-    return isinstance(cause, sqlite3.Error) and cause.sqlite_errorcode in RETRYABLE_ERROR_CODES
+    return (
+        isinstance(cause, sqlite3.Error)
+        and (cause.sqlite_errorcode & PRIMARY_ERROR_CODE_MASK) in RETRYABLE_ERROR_CODES
+    )
 
 
 def create_sqlite_engine(

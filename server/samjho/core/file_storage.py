@@ -24,7 +24,20 @@ class FileStorage:
                 file.write(content)
                 file.flush()
                 os.fsync(file.fileno())
+        _sync_directory(self.get_path(media_id, "original").parent)
+        _sync_directory(self._directory)
 
     def delete_files(self, media_id: str) -> None:
         for variant in get_args(Variant):
             self.get_path(media_id, variant).unlink(missing_ok=True)
+
+
+def _sync_directory(directory: Path) -> None:
+    """Without this, a power failure can lose the name of a synced file."""
+    # Windows cannot open a directory.
+    if os.name == "posix":
+        descriptor = os.open(directory, os.O_RDONLY)
+        try:
+            os.fsync(descriptor)
+        finally:
+            os.close(descriptor)
