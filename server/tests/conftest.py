@@ -5,6 +5,9 @@ import pytest
 from alembic import command
 from fastapi.testclient import TestClient
 
+from benchmarks.server_process import run_server_process
+from benchmarks.smtp_inbox import run_smtp_inbox
+from samjho.core.clock import get_system_time
 from samjho.core.settings import Settings
 from samjho.main import create_app
 from tests.support.factory import Factory
@@ -89,3 +92,48 @@ def restart_server(settings, mailer, clock):
             pass
 
     return restart_server
+
+
+@pytest.fixture
+def inbox(settings):
+    with run_smtp_inbox() as inbox:
+        settings.smtp_port = inbox.port
+        yield inbox
+
+
+@pytest.fixture
+def server(settings, inbox, clock):
+    """The production process, on the same data as `client`.
+
+    Request it before any account, whose token must be valid at the system time.
+    """
+    clock.now = get_system_time()
+    settings.smtp_security = "none"
+    with run_server_process(settings) as server:
+        yield server
+
+
+@pytest.fixture
+def record_ids(factory, student, expert, open_socket):
+    """One record of each kind, shared by `student` and `expert`."""
+    doubt = factory.create_assigned_doubt(
+        student, expert, imageIds=[student.create_image()], voiceId=student.create_voice_note()
+    )
+    drawing = {"type": "drawing", "mediaId": expert.create_drawing(), "strokesJson": "{}"}
+    solution = factory.publish_solution(expert, doubt, blocks=[drawing])["solution"]
+    ack = open_socket(student).send_message(doubt["chatId"], mediaId=student.create_image())
+    homework = factory.create_homework(student, expert, imageIds=[expert.create_image()])
+    submission = factory.create_submission(student, homework, imageIds=[student.create_image()])
+    return {
+        "media_id": doubt["imageIds"][0],
+        "doubt_id": doubt["id"],
+        "solution_id": solution["id"],
+        "block_id": solution["blocks"][0]["id"],
+        "chat_id": doubt["chatId"],
+        "message_id": ack["message"]["id"],
+        "homework_id": homework["id"],
+        "submission_id": submission["id"],
+        "notification_id": student.list_ids("/notifications")[0],
+        "blocked_id": student.id,
+        "user_id": student.id,
+    }

@@ -72,32 +72,6 @@ ACTIVE_ACCOUNT_ROUTES = [*LIST_ROUTES, *BODIES]
 
 
 @pytest.fixture
-def record_ids(factory, student, expert, open_socket):
-    """One record of each kind, shared by `student` and `expert`."""
-    doubt = factory.create_assigned_doubt(
-        student, expert, imageIds=[student.create_image()], voiceId=student.create_voice_note()
-    )
-    drawing = {"type": "drawing", "mediaId": expert.create_drawing(), "strokesJson": "{}"}
-    solution = factory.publish_solution(expert, doubt, blocks=[drawing])["solution"]
-    ack = open_socket(student).send_message(doubt["chatId"], mediaId=student.create_image())
-    homework = factory.create_homework(student, expert, imageIds=[expert.create_image()])
-    submission = factory.create_submission(student, homework, imageIds=[student.create_image()])
-    return {
-        "media_id": doubt["imageIds"][0],
-        "doubt_id": doubt["id"],
-        "solution_id": solution["id"],
-        "block_id": solution["blocks"][0]["id"],
-        "chat_id": doubt["chatId"],
-        "message_id": ack["message"]["id"],
-        "homework_id": homework["id"],
-        "submission_id": submission["id"],
-        "notification_id": student.list_ids("/notifications")[0],
-        "blocked_id": student.id,
-        "user_id": student.id,
-    }
-
-
-@pytest.fixture
 def strangers(factory):
     """A student and an expert with records of their own."""
     student, expert = factory.create_student(), factory.create_expert(subjects=["maths"])

@@ -1,8 +1,10 @@
+import re
 import subprocess
 import sys
 
 import pytest
 
+from samjho.core.settings import Settings
 from tests.support.migrations import SERVER_DIRECTORY
 
 
@@ -25,3 +27,9 @@ def test_server_refuses_to_start_and_names_the_setting(environment, expected_nam
     )
 
     assert (result.returncode, result.stderr.split(":")[0]) == (1, expected_name)
+
+
+def test_example_environment_file_lists_every_setting():
+    names = re.findall(r"SAMJHO_(\w+)=", (SERVER_DIRECTORY / ".env.example").read_text())
+
+    assert {name.lower() for name in names} == Settings.model_fields.keys()

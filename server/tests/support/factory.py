@@ -63,8 +63,12 @@ class Account:
         self.email = sign_in["user"]["email"]
         self.token = sign_in["token"]
 
+    @property
+    def headers(self):
+        return {"Authorization": f"Bearer {self.token}"}
+
     def request(self, method, path, body=None, headers=None, **options):
-        headers = {"Authorization": f"Bearer {self.token}"} | (headers or {})
+        headers = self.headers | (headers or {})
         return self.client.request(method, path, json=body, headers=headers, **options)
 
     get = partialmethod(request, "GET")

@@ -1,4 +1,12 @@
+import json
+from contextlib import contextmanager, suppress
+
+from websockets.exceptions import ConnectionClosed
+from websockets.sync.client import connect
+
+from benchmarks.server_process import HOST
 from tests.support.factory import generate_client_id
+from tests.support.processes import TIMEOUT_SECONDS
 
 
 class Socket:
@@ -31,3 +39,20 @@ class Socket:
 
     def receive_close_code(self):
         return self.websocket.receive().get("code")
+
+
+@contextmanager
+def connect_to_server(server, account):
+    """Yield an authenticated connection to the production process."""
+    with connect(f"ws://{HOST}:{server.port}/ws", proxy=None, close_timeout=0) as websocket:
+        websocket.send(json.dumps({"type": "auth", "token": account.token}))
+        assert json.loads(websocket.recv(TIMEOUT_SECONDS)) == {"type": "authenticated"}
+        yield websocket
+
+
+def receive_until_closed(websocket):
+    """Discard frames until the server closes `websocket`, and return the close code."""
+    with suppress(ConnectionClosed):
+        while True:
+            websocket.recv(TIMEOUT_SECONDS)
+    return websocket.close_code
