@@ -4,7 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session, undefer
 
 from samjho.core.errors import ConflictError, NotFoundError
-from samjho.models.doubts import DoubtEventType, DoubtStatus
+from samjho.models.doubts import Doubt, DoubtEventType, DoubtStatus
 from samjho.models.media import MediaKind
 from samjho.models.notifications import NotificationType
 from samjho.models.solutions import BlockType, Solution, SolutionBlock
@@ -50,7 +50,9 @@ def publish_solution(
     )
     doubt.status = DoubtStatus.SOLVED
     doubt.solved_at = now
-    doubt.search_text += build_search_text(block.text for block in blocks if block.text)
+    solution_text = build_search_text(block.text for block in blocks if block.text)
+    # Appended in SQL: loading the deferred column would cost a query and a second flush.
+    doubt.search_text = Doubt.search_text + solution_text
     record_doubt_event(session, doubt, DoubtEventType.SOLVED, now)
     notify_about_doubt(
         session, doubt.student_id, NotificationType.DOUBT_SOLVED, doubt, now, actor=expert

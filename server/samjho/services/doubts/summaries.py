@@ -44,7 +44,7 @@ def build_doubt_summaries(
     for row in session.execute(_SUMMARY_ROWS, {"doubt_ids": doubt_ids, "user_id": viewer.id}):
         doubt = row.Doubt
         summaries[doubt.id] = DoubtSummary(
-            **vars(DoubtFields.model_validate(doubt)),
+            **vars(DoubtFields.model_validate(doubt, by_alias=False, by_name=True)),
             student_name=row.student_name,
             expert_name=row.expert_name,
             subject_name=row.subject_name,
