@@ -1,5 +1,4 @@
 import logging
-import sys
 
 import uvicorn
 from fastapi import FastAPI
@@ -8,14 +7,11 @@ from samjho.core.settings import Settings
 
 MAX_FRAME_BYTES = 64 * 1024
 SHUTDOWN_TIMEOUT_SECONDS = 20
-# A query releases the GIL for every row, and waits this long to get it back from a busy thread.
-THREAD_SWITCH_INTERVAL_SECONDS = 0.0002
 
 
 def run_server(app: FastAPI, settings: Settings) -> None:
     """Serve `app` in one process: sockets, jobs and the write queue live in its memory."""
     logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s %(message)s")
-    sys.setswitchinterval(THREAD_SWITCH_INTERVAL_SECONDS)
     uvicorn.run(
         app,
         host=settings.host,
