@@ -1,4 +1,4 @@
-"""Helpers for tests against the production process."""
+"""Raw requests and polling, for tests against the production process."""
 
 import json
 import time
