@@ -1,4 +1,5 @@
 import { ImageList } from "@/components/media/image-list";
+import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { RemoteVoicePlayer } from "@/components/voice/voice-player";
 import type { DoubtResponse } from "@/lib/generated/types.gen";
@@ -9,7 +10,10 @@ export function QuestionBody({ doubt }: { doubt: DoubtResponse }) {
     <>
       {text !== "" && <Text selectable>{text}</Text>}
       <ImageList images={images} label="Question photo" />
-      {voiceId !== null && voiceSeconds !== null && (
+      {doubt.isVoiceRemoved && (
+        <Notice icon="mic-off-outline" message="This voice note was removed." />
+      )}
+      {!doubt.isVoiceRemoved && voiceId !== null && voiceSeconds !== null && (
         <RemoteVoicePlayer mediaId={voiceId} seconds={voiceSeconds} />
       )}
     </>

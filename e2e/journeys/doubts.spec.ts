@@ -126,6 +126,17 @@ test("a student reopens a solved doubt with a reason", async ({ openPhone, pair 
   await expect(phone.getText("Reopened: Why cheaper?")).toBeVisible();
 });
 
+test("reading a solution clears its notifications", async ({ openPhone, pair }) => {
+  const { title } = await api.createSolvedDoubt(pair);
+  const phone = await openPhone(pair.student);
+  await expect(phone.getButton("Notifications, 2 unread")).toBeVisible();
+
+  await phone.openCard(title);
+  await phone.pressButton("Back");
+
+  await expect(phone.getButton("Notifications, 0 unread")).toBeVisible();
+});
+
 test("a student rates a solution", async ({ openPhone, pair }) => {
   const { title } = await api.createSolvedDoubt(pair);
   const phone = await openPhone(pair.student);

@@ -68,6 +68,7 @@ export function buildDoubt(overrides: Partial<Api.DoubtResponse> = {}): Api.Doub
     text: "Is it sin or cos?",
     voiceId: null,
     voiceSeconds: null,
+    isVoiceRemoved: false,
     status: "assigned",
     createdAt: EARLIER,
     claimedAt: EARLIER,

@@ -14,12 +14,15 @@ import { getVisibleData, QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { Text } from "@/components/ui/text";
+import { useMarkTargetRead } from "@/hooks/use-mark-target-read";
 import { formatClassAndBoard } from "@/lib/domain/doubt-labels";
 import { api } from "@/lib/store/api/api";
 
 export function DoubtDetailScreen({ route }: ScreenProps<"DoubtDetail">) {
-  const query = api.useGetDoubtQuery({ doubtId: route.params.doubtId });
+  const { doubtId } = route.params;
+  const query = api.useGetDoubtQuery({ doubtId });
   const loadedDoubt = getVisibleData(query);
+  useMarkTargetRead(doubtId);
 
   return (
     <Screen

@@ -12,6 +12,7 @@ import { Screen } from "@/components/ui/screen";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { Section } from "@/components/ui/section";
 import { useCurrentUser } from "@/hooks/use-current-user";
+import { useMarkTargetRead } from "@/hooks/use-mark-target-read";
 import { useAppSelector } from "@/hooks/use-store";
 import { joinDetails } from "@/lib/domain/text";
 import type { HomeworkResponse } from "@/lib/generated/types.gen";
@@ -23,6 +24,7 @@ export function HomeworkDetailScreen({ route }: ScreenProps<"HomeworkDetail">) {
   const query = api.useGetHomeworkQuery({ homeworkId });
   const queuedSubmission = useAppSelector((state) => selectQueuedSubmission(state, homeworkId));
   const loadedHomework = getVisibleData(query);
+  useMarkTargetRead(homeworkId);
 
   return (
     <Screen

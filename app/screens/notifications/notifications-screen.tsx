@@ -14,7 +14,7 @@ export function NotificationsScreen() {
   const query = api.useListNotificationPagesInfiniteQuery(undefined);
   const unreadCount = api.useGetCountsQuery().data?.unreadNotifications ?? 0;
   const [markAllRead] = api.useMarkAllNotificationsReadMutation();
-  const { run, isBusy } = useAction(() => markAllRead().unwrap());
+  const { run, isBusy } = useAction(() => markAllRead({}).unwrap());
 
   return (
     <Screen

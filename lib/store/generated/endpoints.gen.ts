@@ -336,7 +336,13 @@ const injectedRtkApi = api
         MarkAllNotificationsReadApiResponse,
         MarkAllNotificationsReadApiArg
       >({
-        query: () => ({ url: `/notifications/read-all`, method: "POST" }),
+        query: (queryArg) => ({
+          url: `/notifications/read-all`,
+          method: "POST",
+          params: {
+            targetId: queryArg.targetId,
+          },
+        }),
         invalidatesTags: ["notification"],
       }),
       markNotificationRead: build.mutation<
@@ -453,11 +459,13 @@ export type UploadMediaApiResponse =
 export type UploadMediaApiArg = {
   uploadRequest: UploadRequest;
 };
-export type DownloadMediaApiResponse = unknown;
+export type DownloadMediaApiResponse =
+  /** status 200 Successful Response */ Blob;
 export type DownloadMediaApiArg = {
   mediaId: string;
 };
-export type DownloadThumbnailApiResponse = unknown;
+export type DownloadThumbnailApiResponse =
+  /** status 200 Successful Response */ Blob;
 export type DownloadThumbnailApiArg = {
   mediaId: string;
 };
@@ -598,7 +606,9 @@ export type ListNotificationsApiArg = {
   cursor?: string | null;
 };
 export type MarkAllNotificationsReadApiResponse = unknown;
-export type MarkAllNotificationsReadApiArg = void;
+export type MarkAllNotificationsReadApiArg = {
+  targetId?: string | null;
+};
 export type MarkNotificationReadApiResponse = unknown;
 export type MarkNotificationReadApiArg = {
   notificationId: string;
@@ -793,6 +803,7 @@ export type DoubtResponse = {
   queuePosition: number | null;
   allowedActions: DoubtAction[];
   images: ImageResponse[];
+  isVoiceRemoved: boolean;
   solution: SolutionResponse | null;
   earlierSolutions: SolutionResponse[];
   timeline: DoubtEventResponse[];

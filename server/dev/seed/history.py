@@ -86,4 +86,4 @@ def seed_history(seeder: Seeder) -> None:
         seeder.solve_doubt(expert, doubt, [answer], minutes=random.randint(8, 200))
         rate_doubt(seeder.session, doubt.student_id, doubt.id, random.choice([4, 5, 5]), seeder.now)
     for student in STUDENTS:
-        mark_all_notifications_read(seeder.session, seeder.get_user_id(student))
+        mark_all_notifications_read(seeder.session, seeder.get_user_id(student), target_id=None)

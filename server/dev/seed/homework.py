@@ -83,4 +83,6 @@ def _review_work(seeder: Seeder, expert: str, submission: SubmissionResponse) ->
             seeder.upload_file(expert, "quadratic-marked.png", MediaKind.DRAWING, photo_id)
         ],
     )
-    review_submission(seeder.session, seeder.get_user_id(expert), submission.id, request, seeder.now)
+    review_submission(
+        seeder.session, seeder.get_user_id(expert), submission.id, request, seeder.now
+    )

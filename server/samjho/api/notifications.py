@@ -1,6 +1,9 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Query
 
 from samjho.api.dependencies import DatabaseDep, UserIdDep
+from samjho.schemas.base import Id
 from samjho.schemas.events import Resource
 from samjho.schemas.notifications import NotificationPage
 from samjho.services.notifications import inbox
@@ -16,8 +19,12 @@ async def list_notifications(
 
 
 @router.post("/read-all", status_code=204)
-async def mark_all_notifications_read(user_id: UserIdDep, database: DatabaseDep) -> None:
-    await database.run_write_transaction(inbox.mark_all_notifications_read, user_id)
+async def mark_all_notifications_read(
+    user_id: UserIdDep,
+    database: DatabaseDep,
+    target_id: Annotated[Id | None, Query(alias="targetId")] = None,
+) -> None:
+    await database.run_write_transaction(inbox.mark_all_notifications_read, user_id, target_id)
 
 
 @router.post("/{notification_id}/read", status_code=204)

@@ -104,6 +104,7 @@ class DoubtEventResponse(ApiModel):
 
 class DoubtResponse(DoubtSummary):
     images: list[ImageResponse]
+    is_voice_removed: bool
     solution: SolutionResponse | None
     earlier_solutions: list[SolutionResponse]
     timeline: list[DoubtEventResponse]

@@ -10,7 +10,7 @@ from samjho.schemas.users import (
     StudentProfileRequest,
     UserResponse,
 )
-from samjho.services.authorization.accounts import require_not_suspended
+from samjho.services.authorization.accounts import require_unsuspended_user
 from samjho.services.masking import has_contact_details
 
 
@@ -20,8 +20,7 @@ def get_user(session: Session, user_id: str) -> UserResponse:
 
 def save_profile(session: Session, user_id: str, profile: ProfileRequest) -> UserResponse:
     """Create or edit the profile. Raises `ConflictError` if `profile.role` changes the role."""
-    user = session.get_one(User, user_id)
-    require_not_suspended(user)
+    user = require_unsuspended_user(session, user_id)
     role = Role(profile.role)
     if user.role not in (None, role):
         raise ConflictError("role_already_chosen", "Your role can’t be changed.")

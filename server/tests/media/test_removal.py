@@ -60,3 +60,13 @@ def test_removed_image_is_reported_as_unavailable(factory, student, expert, cloc
 
     [image] = expert.get_json(f"/doubts/{doubt['id']}")["images"]
     assert image["isAvailable"] is False
+
+
+def test_removed_voice_note_is_reported(factory, student, expert, clock):
+    doubt = factory.create_solved_doubt(student, expert, voiceId=student.create_voice_note())
+    student.delete("/me")
+    clock.advance(days=29)
+
+    factory.run_jobs()
+
+    assert expert.get_json(f"/doubts/{doubt['id']}")["isVoiceRemoved"] is True

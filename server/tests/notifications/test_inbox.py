@@ -29,6 +29,15 @@ def test_mark_all_read_affects_only_the_caller(factory, student, expert):
     assert (count_unread(student), count_unread(other_student)) == (0, 2)
 
 
+def test_marking_a_target_read_leaves_other_targets_unread(factory, student, expert):
+    solved = factory.create_solved_doubt(student, expert)
+    factory.create_assigned_doubt(student, expert)
+
+    student.post("/notifications/read-all", params={"targetId": solved["id"]})
+
+    assert count_unread(student) == 1
+
+
 @pytest.mark.parametrize(
     ("toggle", "expected"),
     [

@@ -10,10 +10,7 @@ _USER = select(User).where(User.id == USER_ID)
 
 def require_active_user(session: Session, user_id: str) -> User:
     """Return a student or an approved expert. Raises `ForbiddenError` for any other account."""
-    user = session.scalars(_USER, {"user_id": user_id}).one()
-    if user.deleted_at is not None:
-        raise InvalidTokenError
-    require_not_suspended(user)
+    user = require_unsuspended_user(session, user_id)
     if user.role not in (Role.STUDENT, Role.EXPERT):
         raise ForbiddenError("profile_required", "Finish setting up your profile first.")
     if user.expert_status is ExpertStatus.PENDING:
@@ -35,6 +32,10 @@ def require_expert(session: Session, user_id: str) -> User:
     return user
 
 
-def require_not_suspended(user: User) -> None:
+def require_unsuspended_user(session: Session, user_id: str) -> User:
+    user = session.scalars(_USER, {"user_id": user_id}).one()
+    if user.deleted_at is not None:
+        raise InvalidTokenError
     if user.expert_status is ExpertStatus.SUSPENDED:
         raise ForbiddenError("account_suspended", "Your account is suspended.")
+    return user

@@ -44,9 +44,11 @@ def build_doubt_response(
 ) -> DoubtResponse:
     [summary] = build_doubt_summaries(session, [doubt.id], viewer, now)
     solutions = _list_solutions_newest_first(session, doubt)
+    voice = session.get_one(Media, doubt.voice_id) if doubt.voice_id else None
     return DoubtResponse(
         **vars(summary),
         images=_list_images(session, doubt),
+        is_voice_removed=voice is not None and not voice.is_available,
         solution=solutions[0] if solutions else None,
         earlier_solutions=solutions[1:],
         timeline=_list_timeline(session, doubt, viewer),

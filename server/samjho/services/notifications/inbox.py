@@ -46,9 +46,13 @@ def mark_notification_read(session: Session, user_id: str, notification_id: str)
     _mark_read(session, user_id, _MARK_ONE_READ, notification_id=notification_id)
 
 
-def mark_all_notifications_read(session: Session, user_id: str) -> None:
+def mark_all_notifications_read(session: Session, user_id: str, target_id: str | None) -> None:
+    """Mark the user's notifications as read: those about `target_id`, or else all of them."""
     require_active_user(session, user_id)
-    _mark_read(session, user_id, _MARK_ALL_READ)
+    if target_id:
+        mark_target_notifications_read(session, user_id, target_id)
+    else:
+        _mark_read(session, user_id, _MARK_ALL_READ)
 
 
 def mark_target_notifications_read(session: Session, user_id: str, target_id: str) -> None:
