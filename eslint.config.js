@@ -30,6 +30,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      curly: ["error", "multi-line"],
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": ["error", { zones }],
       "import/order": [

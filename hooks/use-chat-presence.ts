@@ -26,7 +26,8 @@ export function useChatPresence(chatId: string, newestUnreadId: string | undefin
   );
 
   useEffect(() => {
-    if (isReading && newestUnreadId)
+    if (isReading && newestUnreadId) {
       socketClient.sendFrame({ type: "read", chatId, messageId: newestUnreadId });
+    }
   }, [chatId, isReading, newestUnreadId, socketClient]);
 }

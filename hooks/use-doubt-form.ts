@@ -1,22 +1,18 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { randomUUID } from "expo-crypto";
 
 import { useDraftForm } from "@/hooks/use-draft-form";
 import { useFormSubmit } from "@/hooks/use-form-submit";
-import { useOutboxSubmit } from "@/hooks/use-outbox-submit";
+import { type OutboxSubmitResult, useOutboxSubmit } from "@/hooks/use-outbox-submit";
 import { useServices } from "@/hooks/use-services";
 import { useAppSelector } from "@/hooks/use-store";
 import { useSuccessToast } from "@/hooks/use-success-toast";
 import { draftKeys } from "@/lib/domain/draft-keys";
 import { doubtDraftSchema, doubtFormSchema } from "@/lib/domain/forms/doubt-form";
 
-/**
- * The form for a new doubt, or for the queued doubt `outboxClientId`.
- * `onSubmitted` gets no `doubtId` while the doubt is still in the outbox.
- */
+/** The form for a new doubt, or for the queued doubt `outboxClientId`. */
 export function useDoubtForm(
   outboxClientId: string | undefined,
-  onSubmitted: (ids: { clientId: string; doubtId: string | undefined }) => void,
+  onSubmitted: (result: OutboxSubmitResult) => void,
 ) {
   const { pushSender } = useServices();
   const showSuccess = useSuccessToast();
@@ -28,7 +24,6 @@ export function useDoubtForm(
     draftSchema: doubtDraftSchema,
     resolver: zodResolver(doubtFormSchema),
     defaultValues: queued ?? {
-      clientId: randomUUID(),
       subjectId: "",
       title: "",
       text: "",
@@ -36,11 +31,11 @@ export function useDoubtForm(
       voiceNote: null,
     },
   });
-  const submitToOutbox = useOutboxSubmit(draft);
+  const submitToOutbox = useOutboxSubmit(draft, outboxClientId);
   const submit = useFormSubmit(form, async (values) => {
-    const doubtId = await submitToOutbox({ ...values, kind: "doubt" });
-    showSuccess(doubtId ? "Doubt submitted." : "Saved. We’ll send it as soon as we can.");
-    onSubmitted({ clientId: values.clientId, doubtId });
+    const result = await submitToOutbox({ ...values, kind: "doubt" });
+    showSuccess(result.recordId ? "Doubt submitted." : "Saved. We’ll send it as soon as we can.");
+    onSubmitted(result);
     await pushSender.register();
   });
   return { form, isDraftSaved: draft.isSaved, submit };

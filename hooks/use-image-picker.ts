@@ -11,6 +11,7 @@ import type { LocalImage } from "@/lib/domain/local-media";
 import { formatCount } from "@/lib/domain/text";
 import { draftCleared, draftSaved } from "@/lib/store/drafts-slice";
 import { saveImage } from "@/lib/store/media/attachment-thunks";
+import { compressionToggled } from "@/lib/store/media/uploads-slice";
 import { errorToastShown } from "@/lib/store/toast-slice";
 
 export type ImageSource = "camera" | "gallery";
@@ -35,6 +36,7 @@ export function useImagePicker(maxCount: number, onPick: (images: LocalImage[]) 
   /** One at a time, because each is decoded at full size. A bad file costs no other. */
   async function saveImages(uris: string[]): Promise<void> {
     const images = [];
+    dispatch(compressionToggled(true));
     for (const uri of uris.slice(0, maxCount)) {
       try {
         images.push(await dispatch(saveImage(uri)));
@@ -42,8 +44,10 @@ export function useImagePicker(maxCount: number, onPick: (images: LocalImage[]) 
         dispatch(errorToastShown(toFailure(error).message));
       }
     }
-    if (uris.length > maxCount)
+    dispatch(compressionToggled(false));
+    if (uris.length > maxCount) {
       dispatch(errorToastShown(`There was room for only ${formatCount(maxCount, "photo")}.`));
+    }
     if (images.length > 0) onPick(images);
   }
 

@@ -4,8 +4,7 @@ import { View } from "react-native";
 import {
   CancelButton,
   ClaimButton,
-  ReleaseButton,
-  ReopenButton,
+  ReasonButton,
 } from "@/components/doubt-detail/transition-buttons";
 import { Button } from "@/components/ui/button";
 import { OfflineHint } from "@/components/ui/offline-hint";
@@ -37,8 +36,17 @@ export function DoubtFooter({ doubt }: { doubt: DoubtResponse }) {
       <View className="flex-row gap-2.5">
         {isAllowed("claim") && <ClaimButton doubtId={doubtId} />}
         {isAllowed("cancel") && <CancelButton doubtId={doubtId} />}
-        {isAllowed("release") && <ReleaseButton doubtId={doubtId} />}
-        {isAllowed("reopen") && <ReopenButton doubtId={doubtId} />}
+        {isAllowed("release") && (
+          <ReasonButton doubtId={doubtId} action="release" label="Release" className="grow" />
+        )}
+        {isAllowed("reopen") && (
+          <ReasonButton
+            doubtId={doubtId}
+            action="reopen"
+            label="Mark unresolved / Reopen"
+            className="flex-[100] px-2"
+          />
+        )}
         {isExpert && doubt.status === "solved" && (
           <Button
             label="Set homework"

@@ -10,27 +10,33 @@ import { useSuccessToast } from "@/hooks/use-success-toast";
 import { draftKeys } from "@/lib/domain/draft-keys";
 import { reasonDraftSchema, reasonFormSchema } from "@/lib/domain/forms/doubt-form";
 import { LIMITS } from "@/lib/domain/limits";
-import type { ReasonRequest } from "@/lib/generated/types.gen";
+import { api } from "@/lib/store/api/api";
+
+const TEXTS_BY_ACTION = {
+  release: {
+    title: "Release this doubt?",
+    message: "It goes back to the queue and you lose the chat. The student sees your reason.",
+    confirmLabel: "Release doubt",
+    successMessage: "Released to the queue.",
+  },
+  reopen: {
+    title: "Still stuck?",
+    message: "Tell your expert which step doesn’t make sense. You can reopen a doubt twice.",
+    confirmLabel: "Reopen doubt",
+    successMessage: "Doubt reopened.",
+  },
+};
 
 interface ReasonSheetProps {
   doubtId: string;
-  title: string;
-  message: string;
-  confirmLabel: string;
-  successMessage: string;
-  onConfirm: (request: ReasonRequest) => Promise<unknown>;
+  action: keyof typeof TEXTS_BY_ACTION;
   onClose: () => void;
 }
 
-export function ReasonSheet({
-  doubtId,
-  title,
-  message,
-  confirmLabel,
-  successMessage,
-  onConfirm,
-  onClose,
-}: ReasonSheetProps) {
+export function ReasonSheet({ doubtId, action, onClose }: ReasonSheetProps) {
+  const { title, message, confirmLabel, successMessage } = TEXTS_BY_ACTION[action];
+  const [releaseDoubt] = api.useReleaseDoubtMutation();
+  const [reopenDoubt] = api.useReopenDoubtMutation();
   const showSuccess = useSuccessToast();
   const { form, draft } = useDraftForm({
     draftKey: draftKeys.forReason(doubtId),
@@ -38,8 +44,8 @@ export function ReasonSheet({
     defaultValues: { reason: "" },
     resolver: zodResolver(reasonFormSchema),
   });
-  const submit = useFormSubmit(form, async (request) => {
-    await onConfirm(request);
+  const submit = useFormSubmit(form, async (body) => {
+    await (action === "release" ? releaseDoubt : reopenDoubt)({ doubtId, body }).unwrap();
     draft.clear();
     showSuccess(successMessage);
     onClose();

@@ -8,8 +8,9 @@ export function StatusNotice({ doubt }: { doubt: DoubtResponse }) {
   const queueName = `${doubt.board} ${doubt.subjectName}`;
   const lastEvent = doubt.timeline.at(-1);
 
-  if (status === "cancelled")
+  if (status === "cancelled") {
     return <Notice icon="close-circle-outline" message="This doubt was cancelled." />;
+  }
   if (lastEvent?.type === "reopened") {
     return (
       <Notice

@@ -1,7 +1,6 @@
 import { ReasonSheet } from "@/components/doubt-detail/reason-sheet";
-import { Button } from "@/components/ui/button";
-import { Confirmation } from "@/components/ui/confirmation";
-import { Sheet } from "@/components/ui/sheet";
+import { Button, type ButtonProps } from "@/components/ui/button";
+import { ConfirmationSheet } from "@/components/ui/confirmation";
 import { useClaimDoubt } from "@/hooks/use-claim-doubt";
 import { useDisclosure } from "@/hooks/use-disclosure";
 import { useSuccessToast } from "@/hooks/use-success-toast";
@@ -44,41 +43,12 @@ export function CancelButton({ doubtId }: TransitionButtonProps) {
         onPress={sheet.open}
       />
       {sheet.isOpen && (
-        <Sheet label="Cancel doubt" onClose={sheet.close}>
-          <Confirmation
-            icon="close-circle"
-            title="Cancel this doubt?"
-            message="It leaves the queue and no expert will answer it. You can’t undo this."
-            confirmLabel="Yes, cancel it"
-            onConfirm={confirmCancellation}
-            onClose={sheet.close}
-          />
-        </Sheet>
-      )}
-    </>
-  );
-}
-
-export function ReleaseButton({ doubtId }: TransitionButtonProps) {
-  const sheet = useDisclosure();
-  const [releaseDoubt] = api.useReleaseDoubtMutation();
-  return (
-    <>
-      <Button
-        label="Release"
-        variant="secondary"
-        className="grow"
-        needsConnection
-        onPress={sheet.open}
-      />
-      {sheet.isOpen && (
-        <ReasonSheet
-          doubtId={doubtId}
-          title="Release this doubt?"
-          message="It goes back to the queue and you lose the chat. The student sees your reason."
-          confirmLabel="Release doubt"
-          successMessage="Released to the queue."
-          onConfirm={(body) => releaseDoubt({ doubtId, body }).unwrap()}
+        <ConfirmationSheet
+          icon="close-circle"
+          title="Cancel this doubt?"
+          message="It leaves the queue and no expert will answer it. You can’t undo this."
+          confirmLabel="Yes, cancel it"
+          onConfirm={confirmCancellation}
           onClose={sheet.close}
         />
       )}
@@ -86,29 +56,19 @@ export function ReleaseButton({ doubtId }: TransitionButtonProps) {
   );
 }
 
-export function ReopenButton({ doubtId }: TransitionButtonProps) {
+export function ReasonButton({
+  doubtId,
+  action,
+  ...props
+}: TransitionButtonProps & { action: "release" | "reopen" } & Pick<
+    ButtonProps,
+    "label" | "className"
+  >) {
   const sheet = useDisclosure();
-  const [reopenDoubt] = api.useReopenDoubtMutation();
   return (
     <>
-      <Button
-        label="Mark unresolved / Reopen"
-        variant="secondary"
-        className="flex-[100] px-2"
-        needsConnection
-        onPress={sheet.open}
-      />
-      {sheet.isOpen && (
-        <ReasonSheet
-          doubtId={doubtId}
-          title="Still stuck?"
-          message="Tell your expert which step doesn’t make sense. You can reopen a doubt twice."
-          confirmLabel="Reopen doubt"
-          successMessage="Doubt reopened."
-          onConfirm={(body) => reopenDoubt({ doubtId, body }).unwrap()}
-          onClose={sheet.close}
-        />
-      )}
+      <Button variant="secondary" needsConnection onPress={sheet.open} {...props} />
+      {sheet.isOpen && <ReasonSheet doubtId={doubtId} action={action} onClose={sheet.close} />}
     </>
   );
 }

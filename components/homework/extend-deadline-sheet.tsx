@@ -3,8 +3,7 @@ import { max } from "date-fns/max";
 import { useController, useForm } from "react-hook-form";
 
 import { DeadlineField } from "@/components/homework/deadline-field";
-import { Button } from "@/components/ui/button";
-import { OfflineHint } from "@/components/ui/offline-hint";
+import { OnlineButton } from "@/components/ui/online-button";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useFormSubmit } from "@/hooks/use-form-submit";
@@ -51,8 +50,12 @@ export function ExtendDeadlineSheet({
         error={fieldState.error?.message}
         onChange={field.onChange}
       />
-      <OfflineHint action="extend it" />
-      <Button label="Save deadline" needsConnection isBusy={submit.isBusy} onPress={submit.run} />
+      <OnlineButton
+        label="Save deadline"
+        action="extend it"
+        isBusy={submit.isBusy}
+        onPress={submit.run}
+      />
     </Sheet>
   );
 }

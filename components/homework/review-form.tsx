@@ -3,12 +3,11 @@ import { useController } from "react-hook-form";
 
 import { InstructionsSection } from "@/components/homework/instructions-section";
 import { MarkablePage } from "@/components/homework/markable-page";
-import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Field } from "@/components/ui/field";
 import { Notice } from "@/components/ui/notice";
 import { NumberGrid } from "@/components/ui/number-grid";
-import { OfflineHint } from "@/components/ui/offline-hint";
+import { OnlineButton } from "@/components/ui/online-button";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
@@ -51,16 +50,13 @@ export function ReviewForm({ homework, submission, onReviewed }: ReviewFormProps
   return (
     <ScrollBody
       footer={
-        <>
-          <OfflineHint action="send your review" />
-          <Button
-            label="Mark reviewed"
-            icon="checkmark-circle"
-            needsConnection
-            isBusy={submit.isBusy}
-            onPress={submit.run}
-          />
-        </>
+        <OnlineButton
+          label="Mark reviewed"
+          icon="checkmark-circle"
+          action="send your review"
+          isBusy={submit.isBusy}
+          onPress={submit.run}
+        />
       }
     >
       {homework.submissionCount > 1 && (

@@ -2,8 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { Confirmation } from "@/components/ui/confirmation";
-import { Sheet } from "@/components/ui/sheet";
+import { ConfirmationSheet } from "@/components/ui/confirmation";
 import { useAction } from "@/hooks/use-action";
 import { useDisclosure } from "@/hooks/use-disclosure";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
@@ -21,15 +20,16 @@ export function OutboxActions({ item }: { item: OutboxItem }) {
   const isSending = useAppSelector((state) => state.outbox.sendingClientId === content.clientId);
 
   const edit = useAction(async () => {
-    if ((await dispatch(pauseForEditing(item))) === "already_sent")
+    if ((await dispatch(pauseForEditing(item))) === "already_sent") {
       showSuccess("Good news: it had already reached us.");
-    else if (content.kind === "doubt")
+    } else if (content.kind === "doubt") {
       navigation.navigate("AskDoubt", { outboxClientId: content.clientId });
-    else
+    } else {
       navigation.navigate("SubmitHomework", {
         homeworkId: content.homeworkId,
         outboxClientId: content.clientId,
       });
+    }
   });
 
   const buttonProps = { size: "small", isDisabled: isSending, className: "flex-1 px-1" } as const;
@@ -53,16 +53,14 @@ export function OutboxActions({ item }: { item: OutboxItem }) {
       />
       <Button label="Discard" variant="secondary" onPress={discardSheet.open} {...buttonProps} />
       {discardSheet.isOpen && (
-        <Sheet label="Discard" onClose={discardSheet.close}>
-          <Confirmation
-            icon="trash"
-            title="Discard this?"
-            message="It will be deleted from this phone, with its photos."
-            confirmLabel="Yes, discard it"
-            onConfirm={() => dispatch(discardOutboxItem(content))}
-            onClose={discardSheet.close}
-          />
-        </Sheet>
+        <ConfirmationSheet
+          icon="trash"
+          title="Discard this?"
+          message="It will be deleted from this phone, with its photos."
+          confirmLabel="Yes, discard it"
+          onConfirm={() => dispatch(discardOutboxItem(content))}
+          onClose={discardSheet.close}
+        />
       )}
     </View>
   );

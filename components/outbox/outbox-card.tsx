@@ -20,9 +20,9 @@ export function OutboxCard({ item }: { item: OutboxItem }) {
   const failure = status === "failed" ? item.lastFailure : null;
 
   function openItem() {
-    if (content.kind === "doubt")
+    if (content.kind === "doubt") {
       navigation.navigate("QueuedDoubt", { clientId: content.clientId });
-    else navigation.navigate("HomeworkDetail", { homeworkId: content.homeworkId });
+    } else navigation.navigate("HomeworkDetail", { homeworkId: content.homeworkId });
   }
 
   return (

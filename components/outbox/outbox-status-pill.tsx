@@ -8,10 +8,12 @@ export function OutboxStatusPill({ item }: { item: OutboxItem }) {
   const isSending = useAppSelector(
     (state) => state.outbox.sendingClientId === item.content.clientId,
   );
-  if (item.status === "failed")
+  if (item.status === "failed") {
     return <Pill label="Not sent, still saved" tone="error" icon="alert-circle" />;
-  if (item.status === "paused")
+  }
+  if (item.status === "paused") {
     return <Pill label="Paused for editing" tone="warning" icon="pause-circle" />;
+  }
   if (!isOnline) return <Pill label="Waiting for internet" tone="neutral" icon="time-outline" />;
   if (isSending) return <Pill label="Sending" tone="accent" icon="cloud-upload" />;
   return (

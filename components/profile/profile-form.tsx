@@ -4,8 +4,7 @@ import { useForm } from "react-hook-form";
 
 import { ExpertFields } from "@/components/profile/expert-fields";
 import { StudentFields } from "@/components/profile/student-fields";
-import { Button } from "@/components/ui/button";
-import { OfflineHint } from "@/components/ui/offline-hint";
+import { OnlineButton } from "@/components/ui/online-button";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { TextField } from "@/components/ui/text-field";
 import { useCurrentUser } from "@/hooks/use-current-user";
@@ -38,10 +37,12 @@ export function ProfileForm({ role, submitLabel, onSaved, children }: ProfileFor
   return (
     <ScrollBody
       footer={
-        <>
-          <OfflineHint action="save your profile" />
-          <Button label={submitLabel} needsConnection isBusy={submit.isBusy} onPress={submit.run} />
-        </>
+        <OnlineButton
+          label={submitLabel}
+          action="save your profile"
+          isBusy={submit.isBusy}
+          onPress={submit.run}
+        />
       }
     >
       {children}

@@ -3,10 +3,9 @@ import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useController } from "react-hook-form";
 
-import { Button } from "@/components/ui/button";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { Field } from "@/components/ui/field";
-import { OfflineHint } from "@/components/ui/offline-hint";
+import { OnlineButton } from "@/components/ui/online-button";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { useDraftForm } from "@/hooks/use-draft-form";
@@ -77,8 +76,12 @@ export function ReportPanel({ title, targetType, targetId, onClose }: ReportPane
         multiline
         characterLimit={LIMITS.reportNoteLength}
       />
-      <OfflineHint action="send a report" />
-      <Button label="Send report" needsConnection isBusy={submit.isBusy} onPress={submit.run} />
+      <OnlineButton
+        label="Send report"
+        action="send a report"
+        isBusy={submit.isBusy}
+        onPress={submit.run}
+      />
     </>
   );
 }

@@ -1,7 +1,6 @@
-import { Confirmation } from "@/components/ui/confirmation";
+import { ConfirmationSheet } from "@/components/ui/confirmation";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Section } from "@/components/ui/section";
-import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useDisclosure } from "@/hooks/use-disclosure";
@@ -39,30 +38,26 @@ export function AccountSection() {
         Signed in as {email}
       </Text>
       {signOutSheet.isOpen && (
-        <Sheet label="Sign out" onClose={signOutSheet.close}>
-          <Confirmation
-            icon="log-out"
-            title="Sign out?"
-            message={signOutMessage}
-            confirmLabel="Yes, sign out"
-            isDestructive={unsentCount > 0}
-            onConfirm={() => dispatch(signOut())}
-            onClose={signOutSheet.close}
-          />
-        </Sheet>
+        <ConfirmationSheet
+          icon="log-out"
+          title="Sign out?"
+          message={signOutMessage}
+          confirmLabel="Yes, sign out"
+          isDestructive={unsentCount > 0}
+          onConfirm={() => dispatch(signOut())}
+          onClose={signOutSheet.close}
+        />
       )}
       {deletionSheet.isOpen && (
-        <Sheet label="Delete account" onClose={deletionSheet.close}>
-          <Confirmation
-            icon="trash"
-            title="Delete your account?"
-            message="Your name and email are erased now, and your photos and voice notes within 30 days. Open doubts and homework end. You can’t undo this."
-            confirmLabel="Delete my account"
-            needsConnection
-            onConfirm={() => dispatch(deleteAccount())}
-            onClose={deletionSheet.close}
-          />
-        </Sheet>
+        <ConfirmationSheet
+          icon="trash"
+          title="Delete your account?"
+          message="Your name and email are erased now, and your photos and voice notes within 30 days. Open doubts and homework end. You can’t undo this."
+          confirmLabel="Delete my account"
+          needsConnection
+          onConfirm={() => dispatch(deleteAccount())}
+          onClose={deletionSheet.close}
+        />
       )}
     </Section>
   );

@@ -6,10 +6,9 @@ import { MathText } from "@/components/math/math-text";
 import { AttachmentPreview } from "@/components/media/attachment-preview";
 import { CropEditor } from "@/components/media/crop-editor";
 import { Card } from "@/components/ui/card";
-import { Confirmation } from "@/components/ui/confirmation";
+import { ConfirmationSheet } from "@/components/ui/confirmation";
 import { IconButton } from "@/components/ui/icon-button";
 import { OverlayButton } from "@/components/ui/overlay-button";
-import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { FORMULA_GROUP, SYMBOL_GROUPS } from "@/constants/symbols";
@@ -71,16 +70,14 @@ export function BlockEditor({ control, blocks, block, index, photos }: BlockEdit
         />
       )}
       {deleteSheet.isOpen && (
-        <Sheet label="Delete block" onClose={deleteSheet.close}>
-          <Confirmation
-            icon="trash"
-            title={`Delete this ${block.type}?`}
-            message="It will be removed from your solution."
-            confirmLabel="Delete"
-            onConfirm={() => blocks.remove(index)}
-            onClose={deleteSheet.close}
-          />
-        </Sheet>
+        <ConfirmationSheet
+          icon="trash"
+          title={`Delete this ${block.type}?`}
+          message="It will be removed from your solution."
+          confirmLabel="Delete"
+          onConfirm={() => blocks.remove(index)}
+          onClose={deleteSheet.close}
+        />
       )}
     </Card>
   );

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { IconTile } from "@/components/ui/icon-tile";
 import { OfflineHint } from "@/components/ui/offline-hint";
+import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import type { IconName } from "@/constants/icons";
 import { useAction } from "@/hooks/use-action";
@@ -17,6 +18,14 @@ interface ConfirmationProps {
   onConfirm: () => unknown;
   /** Called on "Not now", and after `onConfirm` has succeeded. */
   onClose: () => void;
+}
+
+export function ConfirmationSheet(props: ConfirmationProps) {
+  return (
+    <Sheet label={props.title} onClose={props.onClose}>
+      <Confirmation {...props} />
+    </Sheet>
+  );
 }
 
 /** The content of a sheet that asks before an action. */

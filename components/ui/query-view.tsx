@@ -42,8 +42,9 @@ export function getVisibleData<Data>({ currentData, error }: QueryState<Data>): 
 export function QueryFallback({ query, subject }: QueryProps<unknown>) {
   if (query.error === undefined) return <LoadingPlaceholder />;
   const { kind, message } = toFailure(query.error);
-  if (kind === "refusal")
+  if (kind === "refusal") {
     return <StatusMessage icon="eye-off" title="Not available" message={message} />;
+  }
   return (
     <StatusMessage icon="cloud-offline" title={`We couldn’t load ${subject}`} message={message}>
       <Button

@@ -5,8 +5,9 @@ export function DateTimePicker({ mode, value, onChange }: DateTimePickerProps) {
   const parts = { date: format(value, "yyyy-MM-dd"), time: format(value, "HH:mm") };
 
   function changePart(text: string) {
-    if (text)
+    if (text) {
       onChange(new Date(mode === "date" ? `${text}T${parts.time}` : `${parts.date}T${text}`));
+    }
   }
 
   return (

@@ -54,8 +54,9 @@ test("a cropped photo is marked, published with a formula, replayed, saved, foun
   await expert.pressButton("Add drawing");
   await expert.selectOption("Photo 1");
   await expert.selectOption("Arrow");
-  for (const y of [0.2, 0.3, 0.4, 0.5, 0.6, 0.7, 0.8])
+  for (const y of [0.2, 0.3, 0.4, 0.5, 0.6, 0.7, 0.8]) {
     await expert.dragAcross(expert.getGraphic("Drawing page"), [0.2, y], [0.8, y]);
+  }
   await expert.pressButton("Save");
   await expert.pressButton("Text");
   await expert.getInput("Text of block 2").fill("Gravity wins: $$a = g \\sin\\theta$$");

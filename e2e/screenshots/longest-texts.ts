@@ -40,10 +40,12 @@ export async function createPairWithLongestTexts(): Promise<api.Pair> {
     ...buildFields("Quadratics practice"),
     imageIds: [],
   });
-  for (const { id } of [submitted, reviewed])
+  for (const { id } of [submitted, reviewed]) {
     await api.createSubmission(student, id, { imageIds, text });
+  }
   const { data } = await expert.client.get<HomeworkResponse>(`/homework/${reviewed.id}`);
-  for (const { id } of data.submissions)
+  for (const { id } of data.submissions) {
     await expert.client.post(`/submissions/${id}/review`, { grade: 10, feedback: text });
+  }
   return pair;
 }

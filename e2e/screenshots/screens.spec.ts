@@ -24,8 +24,9 @@ for (const { screen, state: mainState = "full", account, steps = [], request } o
       const { page } = phone;
       await page.addStyleTag({ content: '[aria-label="Dev tools"] { display: none }' });
 
-      for (const step of steps)
+      for (const step of steps) {
         await (typeof step === "function" ? step(phone) : phone.pressButton(step));
+      }
       await page.waitForTimeout(SETTLE_DELAY_MS);
       if (state !== "loading") await expect(page.getByRole("progressbar")).toHaveCount(0);
       if (request && state === "offline") {

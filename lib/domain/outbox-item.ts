@@ -5,7 +5,7 @@ import { doubtDraftSchema } from "@/lib/domain/forms/doubt-form";
 import { submissionDraftSchema } from "@/lib/domain/forms/submission-form";
 import type { LocalMedia } from "@/lib/domain/local-media";
 
-const outboxContentSchema = z.discriminatedUnion("kind", [
+const outboxFormSchema = z.discriminatedUnion("kind", [
   doubtDraftSchema.extend({ kind: z.literal("doubt") }),
   submissionDraftSchema.extend({
     kind: z.literal("submission"),
@@ -16,7 +16,7 @@ const outboxContentSchema = z.discriminatedUnion("kind", [
 ]);
 
 export const outboxItemSchema = z.object({
-  content: outboxContentSchema,
+  content: outboxFormSchema.and(z.object({ clientId: z.string() })),
   /** Items are sent in ascending order. A counter is used because the phone's clock can change. */
   sequenceNumber: z.number(),
   /** Only a `queued` item is sent. A `paused` one is being edited. */
@@ -27,8 +27,9 @@ export const outboxItemSchema = z.object({
   lastFailure: failureSchema.nullable(),
 });
 
-export type OutboxContent = z.infer<typeof outboxContentSchema>;
+export type OutboxForm = z.infer<typeof outboxFormSchema>;
 export type OutboxItem = z.infer<typeof outboxItemSchema>;
+export type OutboxContent = OutboxItem["content"];
 
 /** Returns the images, followed by the voice note if there is one. */
 export function listContentMedia(content: OutboxContent): LocalMedia[] {

@@ -86,8 +86,9 @@ function sendWithFiles<Result>(
 function uploadBlock(block: BlockDraft): AppThunk<Promise<SolutionRequest["blocks"][number]>> {
   return async (dispatch, _getState, { fileStore }) => {
     if (block.type === "text") return block;
-    if (block.type === "image")
+    if (block.type === "image") {
       return { type: "image", mediaId: await dispatch(uploadFile(block.image)) };
+    }
     const strokesJson = await fileStore.readText(getStrokesPath(block.image));
     return { type: "drawing", strokesJson, mediaId: await dispatch(uploadFile(block.image)) };
   };

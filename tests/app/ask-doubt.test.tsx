@@ -85,6 +85,17 @@ describe("submitting", () => {
     expect(screen.getByLabelText("Title")).toHaveDisplayValue("");
   });
 
+  it("sends text that was typed during a slow submit as a second doubt", async () => {
+    device.server.delayMs = 2_000;
+    await pressControls("Submit doubt");
+    await typeText("Title", "Another doubt");
+    await advanceTime(5_000);
+
+    await pressControls("Back", "+ Ask", "Submit doubt");
+
+    expect(device.server.doubts.size).toBe(2);
+  });
+
   it("turns a queued doubt into the real one when the network returns", async () => {
     await setOnline(false);
     await pressControls("Submit doubt");
@@ -131,6 +142,22 @@ describe("photos", () => {
     await pressControls("Camera");
 
     expect(countPhotos()).toBe(1);
+  });
+
+  it("does not submit without a photo that is still being compressed", async () => {
+    device.imageEditor.editImage.mockReturnValue(new Promise(() => undefined));
+
+    await pressControls("Gallery", "Submit doubt");
+
+    expect(device.server.doubts.size).toBe(0);
+  });
+
+  it("clears the missing-content error when a photo is added", async () => {
+    await typeText("Your question", "");
+
+    await pressControls("Submit doubt", "Gallery");
+
+    expect(screen.queryByText(/Type your question, or add/)).toBeNull();
   });
 
   it("keeps five of six photos and says so", async () => {

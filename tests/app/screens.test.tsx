@@ -49,8 +49,9 @@ it.each<
 ])("%s renders", async (_name, user, path, expectedText) => {
   const device = await createSignedInDevice(user);
   device.server.responses["GET /analytics"] = ANALYTICS;
-  if (user.role === "expert")
+  if (user.role === "expert") {
     device.server.responses["GET /homework/homework"] = buildSubmittedHomework();
+  }
   await renderApp(device);
 
   await pressControls(...path);

@@ -89,8 +89,9 @@ export class FakeServer {
   }
 
   private handleRequest(route: string, body: unknown, query: string): Reply {
-    if (route === "POST /media")
+    if (route === "POST /media") {
       return [200, { id: `media-${this.requests.length}`, mime: "image/jpeg", bytes: 1 }];
+    }
     if (route === "POST /doubts") {
       const request = zDoubtRequest.parse(body);
       if (!this.doubts.has(request.clientId)) this.doubts.set(request.clientId, request);
@@ -101,13 +102,15 @@ export class FakeServer {
       if (!this.submissions.has(request.clientId)) this.submissions.set(request.clientId, request);
       return [200, buildSubmission({ clientId: request.clientId })];
     }
-    if (query.includes("clientId"))
+    if (query.includes("clientId")) {
       return [
         200,
         buildPage(...[...this.doubts.keys()].map((clientId) => buildDoubt({ clientId }))),
       ];
-    if (query.includes("isBookmarked"))
+    }
+    if (query.includes("isBookmarked")) {
       return [200, this.responses["GET /doubts?isBookmarked"] ?? buildPage()];
+    }
     return route in this.responses ? [200, this.responses[route]] : [204, ""];
   }
 }

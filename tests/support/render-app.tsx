@@ -32,8 +32,9 @@ export async function restartApp(device: TestDevice): Promise<void> {
 
 /** Lets `durationMs` pass, then lets the renders and requests that it caused finish. */
 export async function advanceTime(durationMs = SETTLE_MS): Promise<void> {
-  for (const stepMs of [durationMs, 0, 50, 50])
+  for (const stepMs of [durationMs, 0, 50, 50]) {
     await act(() => jest.advanceTimersByTimeAsync(stepMs));
+  }
 }
 
 export async function setOnline(isConnected: boolean): Promise<void> {

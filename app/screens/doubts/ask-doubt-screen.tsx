@@ -23,7 +23,7 @@ export function AskDoubtScreen({ navigation, route }: ScreenProps<"AskDoubt">) {
   const microphoneSheet = useDisclosure();
   const { form, isDraftSaved, submit } = useDoubtForm(
     route.params?.outboxClientId,
-    ({ clientId, doubtId }) => {
+    ({ clientId, recordId: doubtId }) => {
       if (!navigation.isFocused()) return;
       if (route.params?.outboxClientId) navigation.goBack();
       else if (doubtId) navigation.replace("DoubtDetail", { doubtId });
@@ -92,6 +92,7 @@ export function AskDoubtScreen({ navigation, route }: ScreenProps<"AskDoubt">) {
         <Controller
           control={control}
           name="images"
+          rules={{ deps: "text" }}
           render={({ field }) => (
             <PhotoField
               value={field.value}

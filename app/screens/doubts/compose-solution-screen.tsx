@@ -11,7 +11,7 @@ import { SolutionPreview } from "@/components/solutions/solution-preview";
 import { Button } from "@/components/ui/button";
 import { BackHeader } from "@/components/ui/header";
 import { Notice } from "@/components/ui/notice";
-import { OfflineHint } from "@/components/ui/offline-hint";
+import { OnlineButton } from "@/components/ui/online-button";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { ScrollBody } from "@/components/ui/scroll-body";
@@ -64,17 +64,14 @@ export function ComposeSolutionScreen({ navigation, route }: ScreenProps<"Compos
         {(doubt) => (
           <ScrollBody
             footer={
-              <>
-                <OfflineHint action="publish" />
-                <Button
-                  label="Publish"
-                  icon="checkmark-circle"
-                  needsConnection
-                  isDisabled={isEmpty}
-                  isBusy={publish.isBusy}
-                  onPress={publish.run}
-                />
-              </>
+              <OnlineButton
+                label="Publish"
+                icon="checkmark-circle"
+                action="publish"
+                isDisabled={isEmpty}
+                isBusy={publish.isBusy}
+                onPress={publish.run}
+              />
             }
           >
             <QuestionSummary doubt={doubt} />

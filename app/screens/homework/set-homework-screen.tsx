@@ -5,7 +5,7 @@ import type { ScreenProps } from "@/app/navigation/routes";
 import { HomeworkFields } from "@/components/homework/homework-fields";
 import { Button } from "@/components/ui/button";
 import { BackHeader } from "@/components/ui/header";
-import { OfflineHint } from "@/components/ui/offline-hint";
+import { OnlineButton } from "@/components/ui/online-button";
 import { Screen } from "@/components/ui/screen";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { StatusMessage } from "@/components/ui/status-message";
@@ -72,15 +72,12 @@ export function SetHomeworkScreen({ navigation, route }: ScreenProps<"SetHomewor
       ) : (
         <ScrollBody
           footer={
-            <>
-              <OfflineHint action="set homework" />
-              <Button
-                label="Set homework"
-                needsConnection
-                isBusy={submit.isBusy}
-                onPress={submit.run}
-              />
-            </>
+            <OnlineButton
+              label="Set homework"
+              action="set homework"
+              isBusy={submit.isBusy}
+              onPress={submit.run}
+            />
           }
         >
           <HomeworkFields form={form} />

@@ -1,6 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
-import { randomUUID } from "expo-crypto";
 import { Controller } from "react-hook-form";
 
 import type { ScreenProps } from "@/app/navigation/routes";
@@ -62,18 +61,18 @@ function SubmissionForm({
       : draftKeys.forSubmission(homeworkId),
     draftSchema: submissionDraftSchema,
     resolver: zodResolver(submissionFormSchema),
-    defaultValues: queued ?? { clientId: randomUUID(), text: "", images: [] },
+    defaultValues: queued ?? { text: "", images: [] },
   });
-  const submitToOutbox = useOutboxSubmit(draft);
+  const submitToOutbox = useOutboxSubmit(draft, outboxClientId);
   const submit = useFormSubmit(form, async (values) => {
-    const submissionId = await submitToOutbox({
+    const { recordId } = await submitToOutbox({
       ...values,
       kind: "submission",
       homeworkId,
       title,
       subjectId,
     });
-    showSuccess(submissionId ? "Handed in." : "Saved. It counts from when it reaches us.");
+    showSuccess(recordId ? "Handed in." : "Saved. It counts from when it reaches us.");
     if (navigation.isFocused()) navigation.goBack();
   });
 
@@ -108,6 +107,7 @@ function SubmissionForm({
       <Controller
         control={form.control}
         name="images"
+        rules={{ deps: "text" }}
         render={({ field }) => <PhotoField value={field.value} onChange={field.onChange} />}
       />
       <TextField

@@ -9,8 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { ScreenProps } from "@/app/navigation/routes";
 import { GoogleButton } from "@/components/onboarding/google-button";
 import { WelcomeHero } from "@/components/onboarding/welcome-hero";
-import { Button } from "@/components/ui/button";
-import { OfflineHint } from "@/components/ui/offline-hint";
+import { OnlineButton } from "@/components/ui/online-button";
 import { KEYBOARD_CLEARANCE } from "@/components/ui/scroll-body";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
@@ -57,8 +56,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
           enterKeyHint="send"
           onSubmitEditing={() => submit.run()}
         />
-        <OfflineHint action="sign in" />
-        <Button label="Send code" needsConnection isBusy={submit.isBusy} onPress={submit.run} />
+        <OnlineButton
+          label="Send code"
+          action="sign in"
+          isBusy={submit.isBusy}
+          onPress={submit.run}
+        />
         {googleSignIn && <GoogleButton googleSignIn={googleSignIn} />}
         <Text variant="caption" className="text-center">
           {joinDetails(...zBoard.options)}

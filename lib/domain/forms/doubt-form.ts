@@ -5,7 +5,6 @@ import { LIMITS } from "@/lib/domain/limits";
 import { localAudioSchema, localImageSchema } from "@/lib/domain/local-media";
 
 export const doubtDraftSchema = z.object({
-  clientId: z.string(),
   subjectId: z.string(),
   title: z.string(),
   text: z.string(),

@@ -5,7 +5,6 @@ import { LIMITS } from "@/lib/domain/limits";
 import { localImageSchema } from "@/lib/domain/local-media";
 
 export const submissionDraftSchema = z.object({
-  clientId: z.string(),
   text: z.string(),
   images: z.array(localImageSchema),
 });

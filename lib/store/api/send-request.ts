@@ -37,8 +37,9 @@ export function sendRequest({
       return isSessionCurrent() ? { data } : { error: SESSION_FAILURE };
     } catch (error) {
       const failure = toHttpFailure(error);
-      if (token && isSessionCurrent() && failure.kind === "refusal")
+      if (token && isSessionCurrent() && failure.kind === "refusal") {
         dispatch(requestRefused(failure.code));
+      }
       return { error: isSessionCurrent() ? failure : SESSION_FAILURE };
     }
   };

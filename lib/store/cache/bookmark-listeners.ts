@@ -27,8 +27,9 @@ export function startBookmarkListeners(startListening: StartListening): void {
     matcher: api.endpoints.getDoubt.matchFulfilled,
     effect: ({ payload: doubt }, { dispatch }) => {
       if (!doubt.isBookmarked) return;
-      for (const media of listDoubtMedia(doubt))
+      for (const media of listDoubtMedia(doubt)) {
         void dispatch(downloadsApi.util.prefetch("getMediaUri", media, { force: true }));
+      }
     },
   });
 }

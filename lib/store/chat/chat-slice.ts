@@ -27,10 +27,12 @@ export const chatSlice = createSlice({
     socketEventReceived(state, { payload: event }: PayloadAction<ServerEvent>) {
       if (event.type === "authenticated") state.isConnected = true;
       if (event.type === "ack") delete state.pendingMessages[event.clientId];
-      if (event.type === "typing" && event.chatId === state.focusedChatId)
+      if (event.type === "typing" && event.chatId === state.focusedChatId) {
         state.isPartnerTyping = true;
-      if (event.type === "message" && event.message.chatId === state.focusedChatId)
+      }
+      if (event.type === "message" && event.message.chatId === state.focusedChatId) {
         state.isPartnerTyping = false;
+      }
     },
     socketDisconnected(state) {
       state.isConnected = false;

@@ -38,8 +38,9 @@ export function startSocketListeners(startListening: StartListening): void {
   startListening({
     actionCreator: socketEventReceived,
     effect: async ({ payload: event }, listener) => {
-      if (event.type !== "typing" || event.chatId !== listener.getState().chat.focusedChatId)
+      if (event.type !== "typing" || event.chatId !== listener.getState().chat.focusedChatId) {
         return;
+      }
       listener.cancelActiveListeners();
       await listener.delay(TYPING_TIMEOUT_MS);
       listener.dispatch(typingTimedOut());

@@ -67,8 +67,9 @@ export function saveDrawing(
 ): AppThunk<Promise<LocalImage>> {
   return async (dispatch, _getState, { fileStore }) => {
     const strokesJson = JSON.stringify(drawing);
-    if (strokesJson.length > LIMITS.strokesLength)
+    if (strokesJson.length > LIMITS.strokesLength) {
       throw new FailureError(OVERSIZED_DRAWING_FAILURE);
+    }
     const image = await dispatch(saveImage(uri, { format: "png" }));
     try {
       fileStore.writeText(getStrokesPath(image), strokesJson);

@@ -71,8 +71,9 @@ function postFile(file: LocalMedia): AppThunk<Promise<string>> {
     const body = new FormData();
     body.append("kind", file.kind);
     body.append("clientId", file.clientId);
-    if (file.kind === "drawing" && file.sourceMediaId)
+    if (file.kind === "drawing" && file.sourceMediaId) {
       body.append("sourceMediaId", file.sourceMediaId);
+    }
     fileStore.appendFilePart(body, "file", file.path, file.mime);
 
     const result = await dispatch(

@@ -8,14 +8,19 @@ type Transfer = { status: "uploading"; fraction: number } | { status: "failed" }
 interface UploadsState {
   mediaIds: Record<string, string>;
   transfers: Record<string, Transfer>;
+  /** Picked images are being compressed and are in no form yet. */
+  isCompressing: boolean;
 }
 
-const initialState: UploadsState = { mediaIds: {}, transfers: {} };
+const initialState: UploadsState = { mediaIds: {}, transfers: {}, isCompressing: false };
 
 export const uploadsSlice = createSlice({
   name: "uploads",
   initialState,
   reducers: {
+    compressionToggled(state, { payload }: PayloadAction<boolean>) {
+      state.isCompressing = payload;
+    },
     uploadProgressed(state, { payload }: PayloadAction<{ clientId: string; fraction: number }>) {
       state.transfers[payload.clientId] = { status: "uploading", fraction: payload.fraction };
     },
@@ -40,5 +45,5 @@ export const uploadsSlice = createSlice({
       .addCase(sessionEnded, () => initialState),
 });
 
-export const { uploadProgressed, uploadFailed, uploadFinished, uploadCleared } =
+export const { compressionToggled, uploadProgressed, uploadFailed, uploadFinished, uploadCleared } =
   uploadsSlice.actions;

@@ -33,8 +33,9 @@ export function enqueueOutboxItem(content: OutboxContent): AppThunk<Promise<void
       content.kind === "submission"
         ? selectQueuedSubmission(getState(), content.homeworkId)
         : undefined;
-    if (replacedItem && replacedItem.content.clientId !== content.clientId)
+    if (replacedItem && replacedItem.content.clientId !== content.clientId) {
       await dispatch(discardOutboxItem(replacedItem.content));
+    }
     dispatch(itemQueued(item));
   };
 }

@@ -51,8 +51,9 @@ async function runScenario(steps: (typeof STEPS)[number][], faults: (Fault | und
   for (const step of steps) {
     if (step === "wait") await jest.advanceTimersByTimeAsync(9_000);
     if (step === "restart") store = await device.startStore();
-    if (step === "toggle_network")
+    if (step === "toggle_network") {
       store.dispatch(connectivityChanged((device.isOnline = !device.isOnline)));
+    }
     // A fault after this delay is what a timeout looks like.
     if (step === "toggle_latency") server.delayMs = REQUEST_TIMEOUT_MS - server.delayMs;
     if (step.startsWith("enqueue")) {
