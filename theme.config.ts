@@ -1,6 +1,6 @@
 const fixedColors = {
   white: "#FFFFFF",
-  black: "#0F0F14",
+  black: "#000000",
   "gradient-start": "#4F46E5",
   "gradient-end": "#7C3AED",
   danger: "#DC2626",

@@ -47,7 +47,7 @@ export function CropEditor({ image, onSave, onClose }: CropEditorProps) {
   });
 
   return (
-    <DarkModal title="Crop photo" caption="Drag the corners around your question" onClose={onClose}>
+    <DarkModal title="Crop photo" caption="Drag the corners to fit" onClose={onClose}>
       <View className="m-7 flex-1 items-center justify-center" onLayout={handleLayout}>
         {frame && (
           <View className="items-center justify-center" style={frame}>

@@ -38,7 +38,7 @@ export function Chip({
     >
       <View
         className={mergeClasses(
-          "min-h-9 min-w-touch flex-row items-center justify-center gap-1.5 rounded-full border px-stack",
+          "min-h-9 min-w-touch flex-row items-center justify-center gap-1.5 rounded-full border px-3",
           isSelected ? "border-primary bg-primary" : "border-border bg-background",
         )}
       >

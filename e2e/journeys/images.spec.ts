@@ -7,24 +7,27 @@ import { readImageColor } from "@/e2e/support/pixels";
 import { openCanvas } from "@/e2e/support/steps";
 import { inkColors } from "@/theme.config";
 
+const TOUCH_STEP_COUNT = 14;
 const PHOTOS = { landscape: api.PHOTO_PATHS.slope, portrait: "e2e/support/portrait.png" };
 
-/** Spreads two fingers from the centre of `element`. */
-async function pinchOpen(phone: Phone, element: Locator): Promise<void> {
+/** From the centre of `element`, moves two fingers apart by `spread` and right by `shift` pixels. */
+async function moveTwoFingers(
+  phone: Phone,
+  element: Locator,
+  { spread = 0, shift = 0 },
+): Promise<void> {
   const session = await phone.page.context().newCDPSession(phone.page);
   const [x, y] = await getScreenPoint(element, [0.5, 0.5]);
-  const getTouchPoints = (offset: number) => [
-    { id: 0, x: x - offset, y },
-    { id: 1, x: x + offset, y },
-  ];
-  await session.send("Input.dispatchTouchEvent", {
-    type: "touchStart",
-    touchPoints: getTouchPoints(30),
-  });
-  for (let offset = 35; offset <= 100; offset += 5) {
+  for (let step = 0; step <= TOUCH_STEP_COUNT; step++) {
+    const fraction = step / TOUCH_STEP_COUNT;
+    const touchPoints = [-1, 1].map((side, id) => ({
+      id,
+      y,
+      x: x + shift * fraction + side * (30 + spread * fraction),
+    }));
     await session.send("Input.dispatchTouchEvent", {
-      type: "touchMove",
-      touchPoints: getTouchPoints(offset),
+      type: step === 0 ? "touchStart" : "touchMove",
+      touchPoints,
     });
   }
   await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
@@ -49,7 +52,7 @@ for (const [orientation, path] of Object.entries(PHOTOS)) {
       const page = phone.getGraphic("Drawing page");
 
       await phone.page.touchscreen.tap(...(await getScreenPoint(page.locator("img"), [0.2, 0.25])));
-      await pinchOpen(phone, page);
+      await moveTwoFingers(phone, page, { spread: 70 });
       await expect(phone.getButton("Fit page")).toBeVisible();
       await phone.page.touchscreen.tap(
         ...(await getScreenPoint(page.locator("img"), [0.45, 0.58])),
@@ -63,6 +66,42 @@ for (const [orientation, path] of Object.entries(PHOTOS)) {
     });
   }
 }
+
+test.describe("canvas on a photo", () => {
+  let phone: Phone;
+  let page: Locator;
+
+  test.beforeEach(async ({ openPhone, pair }) => {
+    await api.createAssignedDoubt(pair, {
+      imageIds: [await api.uploadPhoto(pair.student, PHOTOS.portrait)],
+    });
+    phone = await openPhone(pair.expert, { hasTouch: true });
+    await openCanvas(phone);
+    await phone.selectOption("Photo 1");
+    page = phone.getGraphic("Drawing page");
+  });
+
+  test("two fingers pan the zoomed page without drawing", async () => {
+    await moveTwoFingers(phone, page, { spread: 70 });
+    const getPhotoLeft = async () => (await getScreenPoint(page.locator("img"), [0, 0]))[0];
+    const initialLeft = await getPhotoLeft();
+
+    await moveTwoFingers(phone, page, { shift: 120 });
+
+    await expect.poll(getPhotoLeft).toBeGreaterThan(initialLeft + 40);
+    await expect(phone.getButton("Undo")).toBeDisabled();
+  });
+
+  test("the eraser removes ink and leaves the photo", async () => {
+    for (const y of [0.3, 0.8]) await phone.dragAcross(page, [0.2, y], [0.8, y]);
+    await phone.selectOption("Eraser");
+
+    await phone.dragAcross(page, [0.5, 0.2], [0.5, 0.4]);
+
+    await phone.pressButton("Save");
+    expect(await readImageColor(phone.getButton("View photo"), [0.5, 0.3])).toBe("#F7F1E3");
+  });
+});
 
 test.describe("image viewer", () => {
   let phone: Phone;
@@ -91,7 +130,7 @@ test.describe("image viewer", () => {
   });
 
   test("a pinch zooms", async () => {
-    await pinchOpen(phone, image);
+    await moveTwoFingers(phone, image, { spread: 70 });
 
     await expect.poll(getImageWidth).toBeGreaterThan(600);
   });
