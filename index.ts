@@ -1,9 +1,8 @@
 import "@/global.css";
 
 import { registerRootComponent } from "expo";
-import { createElement } from "react";
 
-import { App } from "@/app/app";
+import { createApp } from "@/app/app";
 import { createApiClients } from "@/lib/api/api-clients";
 import { createExpoServices } from "@/lib/device/expo-services";
 
@@ -12,6 +11,4 @@ if (!apiUrl?.startsWith("https://")) {
   throw new Error(`EXPO_PUBLIC_API_URL must be an https URL, received "${String(apiUrl)}".`);
 }
 
-const services = { ...createApiClients(apiUrl), ...createExpoServices() };
-
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(createApp({ ...createApiClients(apiUrl), ...createExpoServices() }));

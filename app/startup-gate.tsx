@@ -7,17 +7,12 @@ import { useFonts } from "expo-font";
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { type PropsWithChildren, useEffect } from "react";
 
-import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
-import { useToastEffects } from "@/hooks/use-toast-effects";
-import { watchDeviceStatus } from "@/lib/store/device/device-status";
-import { restoreThemePreference } from "@/lib/store/device/theme-thunks";
-import { restoreSession } from "@/lib/store/session/session-thunks";
+import { useAppSelector } from "@/hooks/use-store";
 
 void preventAutoHideAsync();
 
-/** Starts the app-wide effects, and keeps the splash screen until fonts and session are loaded. */
+/** Keeps the splash screen until the fonts and the session are loaded. */
 export function StartupGate({ children }: PropsWithChildren) {
-  const dispatch = useAppDispatch();
   const [areFontsLoaded, fontError] = useFonts({
     Inter_400Regular,
     Inter_600SemiBold,
@@ -27,13 +22,6 @@ export function StartupGate({ children }: PropsWithChildren) {
   });
   const isSessionRestored = useAppSelector((state) => state.session.isRestored);
   const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
-
-  useToastEffects();
-  useEffect(() => {
-    void dispatch(restoreThemePreference());
-    void dispatch(restoreSession());
-    return watchDeviceStatus(dispatch);
-  }, [dispatch]);
 
   useEffect(() => {
     if (isReady) hide();

@@ -1,25 +1,19 @@
 import "@/global.css";
 import "@/dev/browser/preview.css";
 
-import { App } from "@/app/app";
+import { createApp } from "@/app/app";
 import { registerRootComponent } from "expo";
-import { Suspense, use } from "react";
+import { lazy, Suspense } from "react";
 
 import { DevPanel } from "@/dev/dev-panel";
 import { createDevServices } from "@/dev/dev-services";
 
-const servicesPromise = createDevServices();
-
-function DevApp() {
-  return (
-    <App services={use(servicesPromise)}>
-      <DevPanel />
-    </App>
-  );
-}
+const App = lazy(async () => ({ default: createApp(await createDevServices()) }));
 
 registerRootComponent(() => (
   <Suspense>
-    <DevApp />
+    <App>
+      <DevPanel />
+    </App>
   </Suspense>
 ));

@@ -1,33 +1,49 @@
 import { addEventListener, type NetInfoState } from "@react-native-community/netinfo";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { useEffect } from "react";
+import { type ReactElement, useEffect } from "react";
 import { AppState, type AppStateStatus } from "react-native";
 
-import { App } from "@/app/app";
-import { useAppDispatch } from "@/hooks/use-store";
+import { createApp } from "@/app/app";
+import { useAppStore } from "@/hooks/use-store";
 import { sessionEnded } from "@/lib/store/session/session-slice";
+import type { AppStore } from "@/lib/store/store";
 import type { TestDevice } from "@/tests/support/test-device";
 
 const SETTLE_MS = 200;
 
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
 
+let rootElement: ReactElement;
+let runningStore: AppStore | undefined;
+
 export async function renderApp(device: TestDevice): Promise<void> {
+  // Stops the previous store's timers and listeners, as the end of the process would.
+  runningStore?.dispatch(sessionEnded());
+  appStateListeners.clear();
   jest.spyOn(AppState, "addEventListener").mockImplementation((_type, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
   });
-  render(
-    <App services={device.createServices()}>
-      <StoreTerminator />
-    </App>,
+  const App = createApp(device.createServices());
+  rootElement = (
+    <App>
+      <StoreProbe />
+    </App>
   );
+  render(rootElement);
   await setOnline(device.isOnline);
 }
 
 export async function restartApp(device: TestDevice): Promise<void> {
   screen.unmount();
   await renderApp(device);
+}
+
+/** Remounts the root in the same process, as Android does when the font size or language changes. */
+export async function recreateActivity(): Promise<void> {
+  screen.unmount();
+  render(rootElement);
+  await advanceTime();
 }
 
 /** Lets `durationMs` pass, then lets the renders and requests that it caused finish. */
@@ -72,9 +88,10 @@ export async function simulateLayout(): Promise<void> {
   await advanceTime(0);
 }
 
-/** Stops the store's timers on unmount, as the end of the process would. */
-function StoreTerminator() {
-  const dispatch = useAppDispatch();
-  useEffect(() => () => void dispatch(sessionEnded()), [dispatch]);
+function StoreProbe() {
+  const store = useAppStore();
+  useEffect(() => {
+    runningStore = store;
+  }, [store]);
   return null;
 }

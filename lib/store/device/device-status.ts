@@ -4,19 +4,15 @@ import { AppState } from "react-native";
 import { connectivityChanged, foregroundChanged } from "@/lib/store/device/device-slice";
 import type { AppDispatch } from "@/lib/store/types";
 
-/** Mirrors the network and app state into the store. Returns an unsubscriber. */
-export function watchDeviceStatus(dispatch: AppDispatch): () => void {
+/** Mirrors the network and app state into the store. */
+export function watchDeviceStatus(dispatch: AppDispatch): void {
   // By default NetInfo polls a Google address.
   configure({ reachabilityShouldRun: () => false });
-  const unsubscribeFromNetwork = addEventListener(({ isConnected }) => {
+  addEventListener(({ isConnected }) => {
     // Null means that the state is not known yet.
     dispatch(connectivityChanged(isConnected !== false));
   });
-  const appStateSubscription = AppState.addEventListener("change", (appState) => {
+  AppState.addEventListener("change", (appState) => {
     dispatch(foregroundChanged(appState === "active"));
   });
-  return () => {
-    unsubscribeFromNetwork();
-    appStateSubscription.remove();
-  };
 }
