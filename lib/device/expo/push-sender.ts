@@ -58,9 +58,10 @@ async function getPermission(): Promise<PushPermission> {
   return canAskAgain ? "undetermined" : "denied";
 }
 
+/** Expo Go on Android cannot create one. Notifications then use the library's default channel. */
 async function createChannel(): Promise<void> {
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: "Doubts, chat and homework",
     importance: Notifications.AndroidImportance.HIGH,
-  });
+  }).catch((error: unknown) => console.warn(`Channel "${CHANNEL_ID}" was not created.`, error));
 }

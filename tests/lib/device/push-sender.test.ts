@@ -1,3 +1,5 @@
+import { setNotificationChannelAsync } from "expo-notifications";
+
 import { pushSender } from "@/lib/device/expo/push-sender";
 import { buildNotification } from "@/tests/support/builders";
 
@@ -17,7 +19,7 @@ jest.mock("expo-notifications", () => ({
   }),
   // Android 13 shows no prompt before a channel exists.
   requestPermissionsAsync: () => mockPhone.hasChannel && (mockPhone.permission = "granted"),
-  setNotificationChannelAsync: () => (mockPhone.hasChannel = true),
+  setNotificationChannelAsync: jest.fn(() => Promise.resolve((mockPhone.hasChannel = true))),
   setNotificationHandler: jest.fn(),
   scheduleNotificationAsync: (request: unknown) => void mockPhone.schedule(request),
   getLastNotificationResponse: () =>
@@ -48,6 +50,16 @@ it("displays at once on its channel, replacing the same notification", async () 
   expect(mockPhone.schedule).toHaveBeenCalledWith(
     expect.objectContaining({ identifier: "one-per-chat", trigger: { channelId: "updates" } }),
   );
+});
+
+it("displays a notification although its channel cannot be created", async () => {
+  mockPhone.permission = "granted";
+  jest.mocked(setNotificationChannelAsync).mockRejectedValueOnce(new Error("No channel provider"));
+  jest.spyOn(console, "warn").mockImplementation();
+
+  await pushSender.send(buildNotification());
+
+  expect(mockPhone.schedule).toHaveBeenCalledTimes(1);
 });
 
 it("displays nothing without the permission", async () => {
