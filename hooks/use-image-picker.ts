@@ -33,6 +33,16 @@ export function useImagePicker(maxCount: number, onPick: (images: LocalImage[]) 
     return imagePicker.pickFromGallery(maxCount);
   }
 
+  async function recoverUris(launchedAt: number): Promise<string[]> {
+    const uris = await imagePicker.takePendingResult(launchedAt);
+    if (uris.length === 0) {
+      dispatch(
+        errorToastShown("Your phone closed Samjho before the photo was added. Add it again."),
+      );
+    }
+    return uris;
+  }
+
   /** One at a time, because each is decoded at full size. A bad file costs no other. */
   async function saveImages(uris: string[]): Promise<void> {
     const images = [];
@@ -53,14 +63,16 @@ export function useImagePicker(maxCount: number, onPick: (images: LocalImage[]) 
 
   const { run, isBusy } = useAction(async (getUris: () => Promise<string[]>) => {
     // Android may end the app behind the picker. The next start then returns to this route.
-    dispatch(draftSaved({ key: draftKeys.pickerRoute, content: JSON.stringify({ name, params }) }));
+    const content = JSON.stringify({ name, params, launchedAt: Date.now() });
+    dispatch(draftSaved({ key: draftKeys.pickerRoute, content }));
     await saveImages(await getUris().finally(() => dispatch(draftCleared(draftKeys.pickerRoute))));
   });
 
-  const takePendingResult = useEffectEvent(() => {
-    if (selectPickerRoute(store.getState())?.name === name) run(imagePicker.takePendingResult);
+  const resumePicker = useEffectEvent(() => {
+    const route = selectPickerRoute(store.getState());
+    if (route?.name === name) run(() => recoverUris(route.launchedAt));
   });
-  useEffect(() => takePendingResult(), []);
+  useEffect(() => resumePicker(), []);
 
   return { pickImages: (source: ImageSource) => run(() => launchPicker(source)), isBusy };
 }

@@ -11,6 +11,7 @@ import type { RootState } from "@/lib/store/types";
 const routeSchema = z.object({
   name: z.string(),
   params: z.looseObject({}).optional(),
+  launchedAt: z.number(),
   isRestored: z.boolean().optional(),
 });
 

@@ -49,6 +49,8 @@ export async function createBrowserFileStore(): Promise<FileStore> {
     appendFilePart: (form, field, path) => form.append(field, getFile(path)),
     deleteFile,
     deleteDirectory: (directory) => listPaths(directory).forEach(deleteFile),
+    // A browser keeps picked and recorded files only in memory.
+    clearMediaCache: () => undefined,
   };
 }
 

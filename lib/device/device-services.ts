@@ -43,6 +43,8 @@ export interface FileStore {
   appendFilePart: (form: FormData, field: string, path: string, mime: string) => void;
   deleteFile: (path: string) => void;
   deleteDirectory: (directory: string) => void;
+  /** Deletes the originals of picked, edited and recorded files. */
+  clearMediaCache: () => void;
 }
 
 /** Each function returns file URIs, and none if the user cancels. */
@@ -50,8 +52,8 @@ export interface ImagePicker {
   /** Returns "unavailable" if the camera is denied or missing. */
   takePhoto: () => Promise<string[] | "unavailable">;
   pickFromGallery: (maxCount: number) => Promise<string[]>;
-  /** Returns, once, the result that arrived after Android ended the app behind the picker. */
-  takePendingResult: () => Promise<string[]>;
+  /** Returns the result of the picker, opened at `launchedAt`, behind which Android ended the app. */
+  takePendingResult: (launchedAt: number) => Promise<string[]>;
 }
 
 export interface ImageEdits {

@@ -4,6 +4,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import {
   advanceTime,
   pressControls,
+  recreateActivity,
   renderApp,
   restartApp,
   setOnline,
@@ -125,6 +126,17 @@ describe("submitting", () => {
     expect(device.server.doubts.size).toBe(0);
   });
 
+  it("never sends a doubt that was discarded after Android recreated the activity", async () => {
+    device.server.injectFault("POST /doubts", "unreachable", 1);
+    await pressControls("Submit doubt");
+    await recreateActivity();
+
+    await pressControls(TITLE, "Discard", "Yes, discard it");
+    await advanceTime(60_000);
+
+    expect(device.server.doubts.size).toBe(0);
+  });
+
   it("sends the doubt as soon as its failed photo is retried", async () => {
     device.server.injectFault("POST /media", "unreachable", 1);
     await pressControls("Gallery", "Submit doubt");
@@ -197,6 +209,15 @@ describe("photos", () => {
 
     expect(screen.getByLabelText("Title")).toHaveDisplayValue(TITLE);
     expect(countPhotos()).toBe(1);
+  });
+
+  it("asks for the photo again when Android ended the app and none can be recovered", async () => {
+    device.imagePicker.pickFromGallery.mockReturnValue(new Promise(() => undefined));
+    await pressControls("Gallery");
+
+    await restartApp(device);
+
+    expect(screen.getByText(/closed Samjho before the photo was added/)).toBeOnTheScreen();
   });
 });
 

@@ -34,4 +34,6 @@ export class FakeFileStore implements FileStore {
 
   deleteDirectory = (directory: string) =>
     this.listFiles(directory).forEach(({ path }) => this.deleteFile(path));
+
+  clearMediaCache = jest.fn();
 }

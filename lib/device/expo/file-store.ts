@@ -2,6 +2,7 @@ import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 
 import type { FileStore } from "@/lib/device/device-services";
+import { MEDIA_CACHE_DIRECTORIES } from "@/lib/device/expo/cache-directories";
 
 export const fileStore: FileStore = {
   getUri: (path) => openFile(path).uri,
@@ -31,6 +32,8 @@ export const fileStore: FileStore = {
     // An interrupted download leaves a partial file on Android, so it gets a temporary name.
     const temporaryFile = await File.downloadFileAsync(url, new File(Paths.cache, randomUUID()), {
       headers,
+      // Without a signal, Android reads the body on the thread that all Expo modules share.
+      signal: new AbortController().signal,
     });
     await temporaryFile.move(prepareTarget(path), { overwrite: true });
   },
@@ -52,6 +55,10 @@ export const fileStore: FileStore = {
 
   deleteDirectory(path) {
     deleteIfPresent(new Directory(Paths.document, path));
+  },
+
+  clearMediaCache() {
+    for (const name of MEDIA_CACHE_DIRECTORIES) deleteIfPresent(new Directory(Paths.cache, name));
   },
 };
 

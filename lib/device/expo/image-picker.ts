@@ -1,3 +1,4 @@
+import { Directory, File, Paths } from "expo-file-system";
 import {
   getPendingResultAsync,
   type ImagePickerResult,
@@ -7,6 +8,7 @@ import {
 } from "expo-image-picker";
 
 import type { ImagePicker } from "@/lib/device/device-services";
+import { PICKER_CACHE_DIRECTORY } from "@/lib/device/expo/cache-directories";
 
 export const imagePicker: ImagePicker = {
   async takePhoto() {
@@ -29,12 +31,21 @@ export const imagePicker: ImagePicker = {
     return listUris(result);
   },
 
-  async takePendingResult() {
+  async takePendingResult(launchedAt) {
     const result = await getPendingResultAsync();
-    return result && "canceled" in result ? listUris(result) : [];
+    return result && "canceled" in result ? listUris(result) : listCachedPhotos(launchedAt);
   },
 };
 
 function listUris(result: ImagePickerResult): string[] {
   return result.canceled ? [] : result.assets.map((asset) => asset.uri);
+}
+
+/** No pending result survives a killed process, but the camera has written its file by then. */
+function listCachedPhotos(launchedAt: number): string[] {
+  const directory = new Directory(Paths.cache, PICKER_CACHE_DIRECTORY);
+  return (directory.exists ? directory.list() : [])
+    .filter((entry) => entry instanceof File)
+    .filter((file) => file.size > 0 && (file.lastModified ?? 0) >= launchedAt)
+    .map((file) => file.uri);
 }

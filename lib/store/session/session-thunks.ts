@@ -98,5 +98,6 @@ function eraseSession(): AppThunk<Promise<void>> {
     await dispatch(closeSession());
     await deleteUserRecords(userId);
     fileStore.deleteDirectory(userId);
+    fileStore.clearMediaCache();
   };
 }

@@ -64,3 +64,12 @@ it("leaves no partial file after an interrupted download", async () => {
 
   expect(fileStore.getByteCount(PATH)).toBeNull();
 });
+
+it("deletes a picked photo's original with the media cache", () => {
+  const original = new File(Paths.cache, "ImagePicker", "original.jpeg");
+  original.create({ intermediates: true });
+
+  fileStore.clearMediaCache();
+
+  expect(original.exists).toBe(false);
+});

@@ -1,3 +1,5 @@
+import { File, Paths } from "expo-file-system";
+
 import { imagePicker } from "@/lib/device/expo/image-picker";
 
 jest.mock("expo-image-picker", () => ({
@@ -56,6 +58,26 @@ it.each([null, { canceled: true, assets: null }, { code: "ERR", message: "Failed
   async (result) => {
     picker.getPendingResultAsync.mockResolvedValue(result);
 
-    expect(await imagePicker.takePendingResult()).toEqual([]);
+    expect(await imagePicker.takePendingResult(Date.now())).toEqual([]);
   },
 );
+
+it("returns the pending result after the activity was destroyed", async () => {
+  picker.getPendingResultAsync.mockResolvedValue(PICKED);
+
+  expect(await imagePicker.takePendingResult(Date.now())).toEqual(["file:///a.jpg"]);
+});
+
+it.each([
+  { title: "recovers a new photo", content: "pixels", lastModified: 2_000, expectedCount: 1 },
+  { title: "ignores an earlier photo", content: "pixels", lastModified: 500, expectedCount: 0 },
+  { title: "ignores a cancelled capture", content: "", lastModified: 2_000, expectedCount: 0 },
+])("$title after the process was killed", async ({ content, lastModified, expectedCount }) => {
+  picker.getPendingResultAsync.mockResolvedValue(null);
+  const file = new File(Paths.cache, "ImagePicker", "capture.jpeg");
+  file.create({ intermediates: true, overwrite: true });
+  file.write(content);
+  jest.spyOn(File.prototype, "lastModified", "get").mockReturnValue(lastModified);
+
+  expect(await imagePicker.takePendingResult(1_000)).toHaveLength(expectedCount);
+});

@@ -94,6 +94,12 @@ describe("signing out", () => {
     ]).toEqual([[], [], []]);
   });
 
+  it("erases the originals of picked and recorded files", async () => {
+    await store.dispatch(signOut());
+
+    expect(device.fileStore.clearMediaCache).toHaveBeenCalled();
+  });
+
   it("revokes the token", async () => {
     await store.dispatch(signOut());
 
