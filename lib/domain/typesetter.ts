@@ -10,6 +10,8 @@ import { SVG } from "mathjax-full/js/output/svg.js";
 const MAX_TEX_LENGTH = 500;
 const MAX_HEIGHT_EX = 60;
 const MAX_WIDTH_EX = 200;
+/** In thousandths of an em. */
+const TABLE_RULE_WIDTH = 70;
 
 export interface TypesetFormula {
   svg: string;
@@ -27,11 +29,7 @@ export function typesetFormula(tex: string): TypesetFormula | null {
   const widthEx = parseFloat(String(adaptor.getAttribute(svgElement, "width")));
   const heightEx = parseFloat(String(adaptor.getAttribute(svgElement, "height")));
   if (!(widthEx > 0 && widthEx <= MAX_WIDTH_EX && heightEx <= MAX_HEIGHT_EX)) return null;
-  // These attributes are for a browser's DOM and mean nothing to react-native-svg.
-  const svg = adaptor
-    .outerHTML(svgElement)
-    .replace(/ (data-[\w-]+|role|focusable|style)="[^"]*"/g, "");
-  return { svg, widthEx, heightEx };
+  return { svg: serializeForNative(svgElement), widthEx, heightEx };
 }
 
 function convertToSvg(tex: string): LiteElement | null {
@@ -52,4 +50,24 @@ function convertToSvg(tex: string): LiteElement | null {
   } catch {
     return null;
   }
+}
+
+/** Rewrites the parts of MathJax's output that only a browser draws correctly. */
+function serializeForNative(root: LiteElement): string {
+  // Stretched bars, braces and arrows are nested `svg` elements, whose `x` and `y` a phone ignores.
+  for (const nested of adaptor.tags(root, "svg").filter((element) => element !== root)) {
+    const { x = 0, y = 0, ...attributes } = nested.attributes;
+    const group = adaptor.node("g", { transform: `translate(${String(x)},${String(y)})` });
+    nested.attributes = attributes;
+    adaptor.replace(group, nested);
+    adaptor.append(group, nested);
+  }
+  // A browser takes these two properties from MathJax's style sheet.
+  const frames = adaptor
+    .tags(root, "rect")
+    .filter((rect) => adaptor.hasAttribute(rect, "data-frame"));
+  for (const rule of [...frames, ...adaptor.tags(root, "line")]) {
+    adaptor.setAttributes(rule, { fill: "none", "stroke-width": TABLE_RULE_WIDTH });
+  }
+  return adaptor.outerHTML(root).replace(/ (data-[\w-]+|class|role|focusable|style)="[^"]*"/g, "");
 }

@@ -38,3 +38,16 @@ it("does not let one formula redefine a command for the next", () => {
 
   expect(typesetFormula("\\sin x")).toEqual(expected);
 });
+
+it("positions a stretched symbol with a transform instead of x and y", () => {
+  const svg = typesetFormula("\\overrightarrow{AB}")?.svg;
+
+  expect(svg).toMatch(/<g transform="translate\([^"]+\)"><svg /);
+  expect(svg).not.toMatch(/<svg[^>]* [xy]=/);
+});
+
+it("draws a table's frame as an outline", () => {
+  const tex = "\\begin{array}{|c|} \\hline x \\\\ \\hline \\end{array}";
+
+  expect(typesetFormula(tex)?.svg).toMatch(/<rect[^>]* fill="none" stroke-width="70"/);
+});
