@@ -95,6 +95,16 @@ describe("a refused photo", () => {
   });
 });
 
+it("says so when a message fails after the student has left the chat", async () => {
+  device.server.injectFault("POST /media", "unreachable");
+  await sendPhoto();
+  await pressControls("Back");
+
+  await advanceTime(61_000);
+
+  expect(screen.getByText(/^A chat message wasn’t sent/)).toBeOnTheScreen();
+});
+
 describe("delivery marks", () => {
   it("keeps the clock and reconnects while an open socket drops its frames", async () => {
     const { socketServer } = device;

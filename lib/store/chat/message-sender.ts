@@ -1,7 +1,8 @@
 import { getBackoffDelayMs, MAX_RETRY_COUNT } from "@/lib/domain/backoff";
-import { toFailure, FailureError } from "@/lib/domain/failure";
+import { type Failure, FailureError, toFailure } from "@/lib/domain/failure";
 import type { PendingMessage } from "@/lib/domain/pending-message";
 import {
+  messageDiscarded,
   messageFailed,
   selectPendingMessages,
   socketEventReceived,
@@ -9,7 +10,8 @@ import {
 import { deleteAttachments } from "@/lib/store/media/attachment-thunks";
 import { retryOnExpiredUpload, uploadFile } from "@/lib/store/media/upload-thunks";
 import { startSessionWorker } from "@/lib/store/session/session-worker";
-import type { Listener, RootState, StartListening } from "@/lib/store/types";
+import { errorToastShown } from "@/lib/store/toast-slice";
+import type { AppThunk, Listener, RootState, StartListening } from "@/lib/store/types";
 
 const ACK_TIMEOUT_MS = 10_000;
 
@@ -34,12 +36,25 @@ async function sendWithRetries(message: PendingMessage, listener: Listener): Pro
       listener.throwIfCancelled();
       const failure = toFailure(error);
       if (failure.kind === "refusal" || failureCount > MAX_RETRY_COUNT) {
-        listener.dispatch(messageFailed({ clientId: message.clientId, error: failure.message }));
+        listener.dispatch(reportFailure(message, failure));
         return;
       }
       await listener.delay(getBackoffDelayMs(failureCount));
     }
   }
+}
+
+function reportFailure({ clientId, chatId }: PendingMessage, failure: Failure): AppThunk {
+  return (dispatch, getState) => {
+    // No screen can show a message of a chat that the user has lost.
+    const isChatLost = failure.code === "chat_not_found";
+    dispatch(
+      isChatLost ? messageDiscarded(clientId) : messageFailed({ clientId, error: failure.message }),
+    );
+    if (isChatLost || getState().chat.focusedChatId !== chatId) {
+      dispatch(errorToastShown(`A chat message wasn’t sent. ${failure.message}`));
+    }
+  };
 }
 
 /** Throws if the upload or the server fails. Without an answer the message just stays pending. */

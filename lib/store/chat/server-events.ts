@@ -7,6 +7,7 @@ import type {
 } from "@/lib/generated/types.gen";
 import { zResource } from "@/lib/generated/zod.gen";
 import { api } from "@/lib/store/api/api";
+import { downloadsApi } from "@/lib/store/media/downloads-api";
 import type { AppThunk } from "@/lib/store/types";
 
 /** Brings the query cache up to date with `event`. */
@@ -16,6 +17,7 @@ export function applyServerEvent(event: ServerEvent): AppThunk {
       case "authenticated":
         // Fills the gap since the last connection.
         dispatch(api.util.invalidateTags(zResource.options));
+        dispatch(downloadsApi.util.invalidateTags(["failed"]));
         break;
       case "resource_changed":
         dispatch(api.util.invalidateTags([event.resource]));

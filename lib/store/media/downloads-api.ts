@@ -19,8 +19,12 @@ const baseQuery: BaseQueryFn<MediaReference, string, Failure> = (media, { dispat
 export const downloadsApi = createApi({
   reducerPath: "downloads",
   baseQuery,
+  tagTypes: ["failed"],
   endpoints: (build) => ({
-    getMediaUri: build.query<string, MediaReference>({ query: (media) => media }),
+    getMediaUri: build.query<string, MediaReference>({
+      query: (media) => media,
+      providesTags: (_uri, error) => (error ? ["failed"] : []),
+    }),
   }),
 });
 
