@@ -37,10 +37,9 @@ export function createApp(services: AppServices): ComponentType<PropsWithChildre
                 <ThemeProvider>
                   <StartupGate>
                     <ErrorBoundary>
-                      <RootNavigator />
+                      <RootNavigator>{children}</RootNavigator>
                     </ErrorBoundary>
                     <RootToast />
-                    {children}
                   </StartupGate>
                 </ThemeProvider>
               </KeyboardProvider>

@@ -38,5 +38,5 @@ export function useDoubtForm(
     onSubmitted(result);
     await pushSender.register();
   });
-  return { form, isDraftSaved: draft.isSaved, submit };
+  return { form, draft, submit };
 }

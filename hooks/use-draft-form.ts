@@ -17,7 +17,10 @@ interface DraftFormOptions<Values extends FieldValues, Output> {
 export interface DraftControls {
   isSaved: boolean;
   save: () => void;
+  /** Deletes the stored draft and leaves the form as it is. */
   clear: () => void;
+  /** Deletes the stored draft and resets the form. */
+  discard: () => void;
 }
 
 /** A form that starts from its stored draft and stores every change. */
@@ -51,6 +54,10 @@ export function useDraftForm<Values extends FieldValues, Output>({
     isSaved: useAppSelector((state) => key in state.drafts),
     save: () => store.dispatch(draftSaved({ key, content: JSON.stringify(form.getValues()) })),
     clear: () => store.dispatch(draftCleared(key)),
+    discard: () => {
+      form.reset(defaultValues);
+      draft.clear();
+    },
   };
   return { form, draft };
 }

@@ -4,9 +4,9 @@ import {
   useAudioRecorder,
 } from "expo-audio";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { AppState } from "react-native";
 
 import { useAction } from "@/hooks/use-action";
+import { useAppStateListener } from "@/hooks/use-app-state-listener";
 import { useServices } from "@/hooks/use-services";
 import { useAppDispatch } from "@/hooks/use-store";
 import { RECORDING_OPTIONS, setAudioMode } from "@/lib/device/recording-options";
@@ -103,19 +103,15 @@ export function useVoiceRecorder({ onRecorded, onPermissionDenied }: VoiceRecord
     // iOS forgets `forDuration` after a pause.
     if (status.isRecording && seconds >= LIMITS.voiceSeconds) stop.run();
   });
-  const handleAppState = useEffectEvent((appState: string) => {
+  useAppStateListener((appState) => {
     if (appState === "background") stop.run();
   });
   useEffect(() => {
     if (!isRecording) return;
     const timer = setInterval(() => pollRecorder(), POLL_INTERVAL_MS);
-    const subscription = AppState.addEventListener("change", (appState) =>
-      handleAppState(appState),
-    );
     system.setKeepAwake(true);
     return () => {
       clearInterval(timer);
-      subscription.remove();
       system.setKeepAwake(false);
     };
   }, [isRecording, system]);

@@ -1,4 +1,5 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import type { PropsWithChildren } from "react";
 
 import { Stack } from "@/app/navigation/routes";
 import { TabNavigator } from "@/app/navigation/tab-navigator";
@@ -30,7 +31,7 @@ import { api } from "@/lib/store/api/api";
 
 const STATUS_POLL_INTERVAL_MS = 10_000;
 
-export function RootNavigator() {
+export function RootNavigator({ children }: PropsWithChildren) {
   const { scheme, colors } = useTheme();
   const userId = useAppSelector((state) => state.session.user?.id);
   const stage = useAppSelector((state) => getAccountStage(state.session.user));
@@ -46,7 +47,8 @@ export function RootNavigator() {
       key={`${String(userId)}-${stage}`}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {/* From iOS 26, the default swipe-back would compete with a drag on the seek bar. */}
+      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         {stage === "signed_out" && (
           <>
             <Stack.Screen name="Welcome" component={WelcomeScreen} />
@@ -84,6 +86,7 @@ export function RootNavigator() {
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="Safety" component={SafetyScreen} />
       </Stack.Navigator>
+      {children}
     </NavigationContainer>
   );
 }

@@ -65,7 +65,9 @@ export function MessageList({ chatId }: { chatId: string }) {
   }
 
   function renderHistoryStart() {
-    if (!query.currentData) return <QueryFallback query={query} subject="the messages" />;
+    if (!query.currentData) {
+      return <QueryFallback query={query} subject="the messages" skeleton="chat" />;
+    }
     if (query.hasNextPage) return query.isFetching ? <Spinner /> : null;
     if (user.role === "student") {
       return (
@@ -99,12 +101,15 @@ export function MessageList({ chatId }: { chatId: string }) {
       }
       ListHeaderComponent={TypingIndicator}
       ListFooterComponent={renderHistoryStart()}
+      ListFooterComponentStyle={!query.currentData && { flexGrow: 1 }}
       onEndReached={() => {
         if (query.hasNextPage) void query.fetchNextPage();
       }}
       maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: 100 }}
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="px-gutter py-2"
+      // Android dismisses the open sheet or viewer of a row that it detaches.
+      removeClippedSubviews={false}
+      contentContainerClassName="grow px-gutter py-2"
     />
   );
 }

@@ -51,7 +51,7 @@ export function ReasonSheet({ doubtId, action, onClose }: ReasonSheetProps) {
     onClose();
   });
   return (
-    <Sheet label={title} onClose={onClose}>
+    <Sheet label={title} hasInputAtEnd onClose={onClose}>
       <Text role="heading" variant="title">
         {title}
       </Text>

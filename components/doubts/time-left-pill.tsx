@@ -11,7 +11,7 @@ export function TimeLeftPill({ expiresAt }: { expiresAt: string }) {
   const isUrgent = differenceInHours(expiresAt, now) < URGENT_HOURS;
   return (
     <Pill
-      label={`${formatInterval(now, expiresAt)} left`}
+      label={new Date(expiresAt) > now ? `${formatInterval(now, expiresAt)} left` : "Time’s up"}
       tone={isUrgent ? "error" : "neutral"}
       icon={isUrgent ? "alarm" : "time-outline"}
     />

@@ -30,8 +30,8 @@ export function BrushToolbar({
         value={brush.tool}
         onChange={(tool) => onChange({ ...brush, tool })}
       />
-      <View className="-mx-2 flex-row flex-wrap">
-        <View role="radiogroup" className="grow-[2] basis-60 flex-row">
+      <View className="-mx-gutter flex-row flex-wrap">
+        <View role="radiogroup" className="grow-[2] basis-[258px] flex-row">
           {Object.entries(inkColors).map(([name, color]) => (
             <Pressable
               key={name}
@@ -55,7 +55,7 @@ export function BrushToolbar({
             </Pressable>
           ))}
         </View>
-        <View role="radiogroup" className="grow basis-28 flex-row">
+        <View role="radiogroup" className="grow basis-[129px] flex-row">
           {Object.entries(INK_WIDTHS).map(([name, width]) => (
             <Pressable
               key={name}

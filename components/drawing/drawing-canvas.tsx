@@ -16,7 +16,9 @@ import { OverlayButton } from "@/components/ui/overlay-button";
 import { Screen } from "@/components/ui/screen";
 import { SheetOverlay } from "@/components/ui/sheet";
 import { useAction } from "@/hooks/use-action";
+import { useAppStateListener } from "@/hooks/use-app-state-listener";
 import { useDisclosure } from "@/hooks/use-disclosure";
+import type { CanvasSession } from "@/hooks/use-drawing-editor";
 import { useLayoutSize } from "@/hooks/use-layout-size";
 import { useAppDispatch } from "@/hooks/use-store";
 import { type Brush, getPageSize, INK_WIDTHS, type Stroke } from "@/lib/domain/drawing/drawing";
@@ -31,29 +33,26 @@ import { inkColors } from "@/theme.config";
 
 interface DrawingCanvasProps {
   photos: ImageResponse[];
-  initialPhotoId: string | undefined;
-  initialStrokes: Stroke[];
-  /** Hides the choice between the white page and `photos`. */
+  session: CanvasSession;
+  /** Draws on the first of `photos`, without the choice of another page. */
   isBackgroundFixed?: boolean;
   onSave: (drawing: LocalImage) => void;
-  onClose: () => void;
 }
 
 export function DrawingCanvas({
   photos,
-  initialPhotoId,
-  initialStrokes,
+  session: { initialContent, isRestored, writeBackup, close },
   isBackgroundFixed = false,
   onSave,
-  onClose,
 }: DrawingCanvasProps) {
+  const initialPhotoId = isBackgroundFixed ? photos[0]?.id : initialContent.photoId;
   const dispatch = useAppDispatch();
   const pageRef = useRef<View>(null);
   const discardSheet = useDisclosure();
   const [availableSize, handleLayout] = useLayoutSize();
   const [{ strokes, undoStack, redoStack }, updateHistory] = useReducer(
     reduceHistory,
-    initialStrokes,
+    initialContent.strokes,
     createHistory,
   );
   const [brush, setBrush] = useState<Brush>({
@@ -73,7 +72,13 @@ export function DrawingCanvas({
 
   const addStroke = useCallback((stroke: Stroke) => updateHistory({ type: "stroke", stroke }), []);
   const resetZoom = () => setViewport(INITIAL_VIEWPORT);
-  const requestClose = undoStack.length > 0 ? discardSheet.open : onClose;
+  const hasUnsavedChanges = isRestored || undoStack.length > 0;
+  const requestClose = hasUnsavedChanges ? discardSheet.open : close;
+
+  // The system may end the app while it is in the background.
+  useAppStateListener((appState) => {
+    if (appState !== "active" && hasUnsavedChanges) writeBackup({ photoId, strokes });
+  });
 
   const save = useAction(async () => {
     resetZoom();
@@ -83,7 +88,7 @@ export function DrawingCanvas({
       // iOS returns a bare path.
       const uri = capture.startsWith("/") ? `file://${capture}` : capture;
       onSave(await dispatch(saveDrawing(uri, { version: 1, ...pageSize, strokes }, photo?.id)));
-      onClose();
+      close();
     } finally {
       releaseCapture(capture);
     }
@@ -166,7 +171,7 @@ export function DrawingCanvas({
             title="Leave without saving?"
             message="What you just drew will be lost."
             confirmLabel="Discard changes"
-            onConfirm={onClose}
+            onConfirm={close}
             onClose={discardSheet.close}
           />
         </SheetOverlay>

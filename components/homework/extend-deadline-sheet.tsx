@@ -1,15 +1,15 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { max } from "date-fns/max";
-import { useController, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 
-import { DeadlineField } from "@/components/homework/deadline-field";
+import { DeadlinePicker } from "@/components/homework/deadline-picker";
+import { ChoiceField } from "@/components/ui/choice-field";
 import { OnlineButton } from "@/components/ui/online-button";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useFormSubmit } from "@/hooks/use-form-submit";
 import { useNow } from "@/hooks/use-now";
 import { useSuccessToast } from "@/hooks/use-success-toast";
-import { getPresetDeadline } from "@/lib/domain/deadlines";
+import { listExtensionPresets } from "@/lib/domain/deadlines";
 import { deadlineFormSchema } from "@/lib/domain/forms/homework-form";
 import { describeDeadline } from "@/lib/domain/homework-labels";
 import type { HomeworkResponse } from "@/lib/generated/types.gen";
@@ -25,11 +25,11 @@ export function ExtendDeadlineSheet({
   const now = useNow();
   const showSuccess = useSuccessToast();
   const [extendDeadline] = api.useExtendDeadlineMutation();
-  const form = useForm({
-    defaultValues: { dueAt: getPresetDeadline(max([now, homework.dueAt]), 1) },
+  const presets = listExtensionPresets(homework.dueAt, now);
+  const form = useForm<{ dueAt: string }>({
+    defaultValues: { dueAt: presets[0]?.dueAt },
     resolver: zodResolver(deadlineFormSchema),
   });
-  const { field, fieldState } = useController({ control: form.control, name: "dueAt" });
   const submit = useFormSubmit(form, async (deadlineRequest) => {
     await extendDeadline({ homeworkId: homework.id, deadlineRequest }).unwrap();
     showSuccess("Deadline extended.");
@@ -45,11 +45,9 @@ export function ExtendDeadlineSheet({
         {describeDeadline(homework.dueAt, now)}. Work handed in before the new deadline counts as on
         time.
       </Text>
-      <DeadlineField
-        value={field.value}
-        error={fieldState.error?.message}
-        onChange={field.onChange}
-      />
+      <ChoiceField control={form.control} name="dueAt" label="New deadline">
+        {(choice) => <DeadlinePicker presets={presets} {...choice} />}
+      </ChoiceField>
       <OnlineButton
         label="Save deadline"
         action="extend it"

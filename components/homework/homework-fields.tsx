@@ -1,12 +1,15 @@
-import { Controller, useController, type UseFormReturn, useWatch } from "react-hook-form";
+import { Controller, type UseFormReturn, useWatch } from "react-hook-form";
 
-import { DeadlineField } from "@/components/homework/deadline-field";
-import { StudentField } from "@/components/homework/student-field";
+import { DeadlinePicker } from "@/components/homework/deadline-picker";
+import { StudentPicker } from "@/components/homework/student-picker";
 import { PhotoField } from "@/components/media/photo-field";
-import { SubjectField } from "@/components/subjects/subject-field";
+import { SubjectPicker } from "@/components/subjects/subject-picker";
+import { ChoiceField } from "@/components/ui/choice-field";
 import { TextField } from "@/components/ui/text-field";
 import { SYMBOL_GROUPS } from "@/constants/symbols";
 import { useCurrentUser } from "@/hooks/use-current-user";
+import { useNow } from "@/hooks/use-now";
+import { listDeadlinePresets } from "@/lib/domain/deadlines";
 import type { HomeworkDraft } from "@/lib/domain/forms/homework-form";
 import { LIMITS } from "@/lib/domain/limits";
 import type { StudentResponse } from "@/lib/generated/types.gen";
@@ -17,30 +20,23 @@ export function HomeworkFields({
   form: UseFormReturn<HomeworkDraft>;
 }) {
   const user = useCurrentUser();
-  const studentId = useController({ control, name: "studentId" });
-  const subjectId = useController({ control, name: "subjectId" });
-  const dueAt = useController({ control, name: "dueAt" });
+  const now = useNow();
   const studentName = useWatch({ control, name: "studentName" });
 
   function selectStudent(student: StudentResponse) {
-    studentId.field.onChange(student.id);
-    subjectId.field.onChange(student.lastSubjectId);
+    setValue("studentId", student.id, { shouldValidate: true });
+    setValue("subjectId", student.lastSubjectId, { shouldValidate: true });
     setValue("studentName", student.displayName);
   }
 
   return (
     <>
-      <StudentField
-        studentName={studentName}
-        error={studentId.fieldState.error?.message}
-        onSelect={selectStudent}
-      />
-      <SubjectField
-        value={subjectId.field.value}
-        suggestedIds={user.subjects}
-        error={subjectId.fieldState.error?.message}
-        onChange={subjectId.field.onChange}
-      />
+      <ChoiceField control={control} name="studentId" label="Student">
+        {() => <StudentPicker studentName={studentName} onSelect={selectStudent} />}
+      </ChoiceField>
+      <ChoiceField control={control} name="subjectId" label="Subject">
+        {(choice) => <SubjectPicker suggestedIds={user.subjects} {...choice} />}
+      </ChoiceField>
       <TextField
         control={control}
         name="title"
@@ -57,11 +53,9 @@ export function HomeworkFields({
         characterLimit={LIMITS.textLength}
         symbolGroups={SYMBOL_GROUPS}
       />
-      <DeadlineField
-        value={dueAt.field.value}
-        error={dueAt.fieldState.error?.message}
-        onChange={dueAt.field.onChange}
-      />
+      <ChoiceField control={control} name="dueAt" label="Deadline">
+        {(choice) => <DeadlinePicker presets={listDeadlinePresets(now)} {...choice} />}
+      </ChoiceField>
       <Controller
         control={control}
         name="images"

@@ -14,7 +14,7 @@ interface MarkablePageProps {
 
 /** A page of a submission. Marks go on a copy, so the student's photo stays as it is. */
 export function MarkablePage({ image, markedImage, onMark }: MarkablePageProps) {
-  const editor = useDrawingEditor(markedImage);
+  const editor = useDrawingEditor(image.id, markedImage);
   const controls = image.isAvailable && (
     <OverlayButton icon="brush" label="Mark up" onPress={editor.open} />
   );
@@ -25,14 +25,12 @@ export function MarkablePage({ image, markedImage, onMark }: MarkablePageProps) 
       ) : (
         <ImageList images={[image]} label="Page" controls={controls} />
       )}
-      {editor.strokes && (
+      {editor.session && (
         <DrawingCanvas
           photos={[image]}
-          initialPhotoId={image.id}
-          initialStrokes={editor.strokes}
+          session={editor.session}
           isBackgroundFixed
           onSave={onMark}
-          onClose={editor.close}
         />
       )}
     </>

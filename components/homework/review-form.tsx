@@ -4,7 +4,7 @@ import { useController } from "react-hook-form";
 import { InstructionsSection } from "@/components/homework/instructions-section";
 import { MarkablePage } from "@/components/homework/markable-page";
 import { Card } from "@/components/ui/card";
-import { Field } from "@/components/ui/field";
+import { ChoiceField } from "@/components/ui/choice-field";
 import { Notice } from "@/components/ui/notice";
 import { NumberGrid } from "@/components/ui/number-grid";
 import { OnlineButton } from "@/components/ui/online-button";
@@ -35,7 +35,6 @@ export function ReviewForm({ homework, submission, onReviewed }: ReviewFormProps
     resolver: zodResolver(reviewFormSchema),
     defaultValues: { feedback: "", markedImages: [] },
   });
-  const grade = useController({ control: form.control, name: "grade" });
   const { field: marks } = useController({ control: form.control, name: "markedImages" });
   const submit = useFormSubmit(form, async (values) => {
     // The draft may hold marks on pages that the student has since replaced.
@@ -83,19 +82,14 @@ export function ReviewForm({ homework, submission, onReviewed }: ReviewFormProps
           <Text selectable>{submission.text}</Text>
         </Card>
       )}
-      <Field
+      <ChoiceField
+        control={form.control}
+        name="grade"
         label="Grade"
         annotation={`out of ${LIMITS.grade}`}
-        error={grade.fieldState.error?.message}
       >
-        <NumberGrid
-          label="Grade"
-          min={0}
-          max={LIMITS.grade}
-          value={grade.field.value}
-          onChange={grade.field.onChange}
-        />
-      </Field>
+        {(choice) => <NumberGrid label="Grade" min={0} max={LIMITS.grade} {...choice} />}
+      </ChoiceField>
       <TextField
         control={form.control}
         name="feedback"

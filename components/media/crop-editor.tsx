@@ -48,7 +48,8 @@ export function CropEditor({ image, onSave, onClose }: CropEditorProps) {
 
   return (
     <DarkModal title="Crop photo" caption="Drag the corners to fit" onClose={onClose}>
-      <View className="m-7 flex-1 items-center justify-center" onLayout={handleLayout}>
+      {/* The side margins keep the handles out of Android's back gesture. */}
+      <View className="mx-12 my-7 flex-1 items-center justify-center" onLayout={handleLayout}>
         {frame && (
           <View className="items-center justify-center" style={frame}>
             <View

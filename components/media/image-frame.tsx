@@ -14,11 +14,10 @@ export function ImageFrame({
 }: PropsWithChildren<{ size: Size; controls?: ReactNode }>) {
   const aspectRatio = clamp(size.width / size.height, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
   return (
-    <View
-      className="w-full overflow-hidden rounded-control border border-border bg-white"
-      style={{ aspectRatio }}
-    >
-      {children}
+    <View className="overflow-hidden rounded-control border border-border bg-white">
+      <View className="w-full" style={{ aspectRatio }}>
+        {children}
+      </View>
       <View className="absolute right-2 top-0.5 flex-row gap-1.5">{controls}</View>
     </View>
   );

@@ -34,7 +34,8 @@ export function Thumbnail({ mediaId }: { mediaId: string }) {
   const { currentData: uri } = downloadsApi.useGetMediaUriQuery({ mediaId, variant: "thumbnail" });
   return (
     <View className="h-control w-control items-center justify-center self-start overflow-hidden rounded-xl border border-border bg-background">
-      {uri ? <FillImage uri={uri} fit="cover" /> : <Icon name="image-outline" color="muted" />}
+      <Icon name="image-outline" color="muted" />
+      {uri !== undefined && <FillImage uri={uri} fit="cover" />}
     </View>
   );
 }

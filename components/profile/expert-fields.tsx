@@ -1,10 +1,10 @@
-import { type Control, useController } from "react-hook-form";
+import { type Control, useWatch } from "react-hook-form";
 
 import { SubjectChip } from "@/components/subjects/subject-chip";
 import { SubjectSheet } from "@/components/subjects/subject-sheet";
 import { Button } from "@/components/ui/button";
 import { Chip, ChipGroup } from "@/components/ui/chip";
-import { Field } from "@/components/ui/field";
+import { ChoiceField } from "@/components/ui/choice-field";
 import { Notice } from "@/components/ui/notice";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useDisclosure } from "@/hooks/use-disclosure";
@@ -18,44 +18,55 @@ import { LIMITS } from "@/lib/domain/limits";
 import { zBoard } from "@/lib/generated/zod.gen";
 
 export function ExpertFields({ control }: { control: Control<ProfileValues> }) {
-  const { field, fieldState } = useController({ control, name: "boardsServed" });
+  const isApproved = useCurrentUser().expertStatus === "approved";
+  const subjectCount = useWatch({ control, name: "subjects" }).length;
   return (
     <>
-      <SubjectsField control={control} />
-      <Field label="Boards you teach" error={fieldState.error?.message}>
-        <ChipGroup>
-          {zBoard.options.map((board) => (
-            <Chip
-              key={board}
-              role="checkbox"
-              label={board}
-              isSelected={field.value.includes(board)}
-              onPress={() => field.onChange(toggleItem(field.value, board))}
-            />
-          ))}
-        </ChipGroup>
-      </Field>
+      <ChoiceField
+        control={control}
+        name="subjects"
+        label="Subjects"
+        annotation={`${subjectCount}/${LIMITS.subjectCount}`}
+        hint={isApproved ? "We check each subject that you add." : undefined}
+      >
+        {(choice) => <ExpertSubjectPicker {...choice} />}
+      </ChoiceField>
+      <ChoiceField control={control} name="boardsServed" label="Boards you teach">
+        {({ value, onChange }) => (
+          <ChipGroup>
+            {zBoard.options.map((board) => (
+              <Chip
+                key={board}
+                role="checkbox"
+                label={board}
+                isSelected={value.includes(board)}
+                onPress={() => onChange(toggleItem(value, board))}
+              />
+            ))}
+          </ChipGroup>
+        )}
+      </ChoiceField>
     </>
   );
 }
 
-function SubjectsField({ control }: { control: Control<ProfileValues> }) {
+function ExpertSubjectPicker({
+  value,
+  onChange,
+}: {
+  value: string[];
+  onChange: (subjectIds: string[]) => void;
+}) {
   const user = useCurrentUser();
   const sheet = useDisclosure();
-  const { field, fieldState } = useController({ control, name: "subjects" });
-  const subjects = useSubjects(field.value);
+  const subjects = useSubjects(value);
   const waitingNames = subjects
     .filter(({ id }) => user.unapprovedSubjects.includes(id))
     .map(({ name }) => name);
-  const toggleSubject = (subjectId: string) => field.onChange(toggleItem(field.value, subjectId));
+  const toggleSubject = (subjectId: string) => onChange(toggleItem(value, subjectId));
 
   return (
-    <Field
-      label="Subjects"
-      annotation={`${field.value.length}/${LIMITS.subjectCount}`}
-      hint={user.expertStatus === "approved" ? "We check each subject that you add." : undefined}
-      error={fieldState.error?.message}
-    >
+    <>
       <ChipGroup>
         {subjects.map((subject) => (
           <SubjectChip
@@ -75,7 +86,7 @@ function SubjectsField({ control }: { control: Control<ProfileValues> }) {
           message={`Waiting for approval: ${waitingNames.join(", ")}`}
         />
       )}
-      {shouldOfferScience(field.value) && (
+      {shouldOfferScience(value) && (
         <Notice
           icon="bulb-outline"
           tone="accent"
@@ -92,14 +103,14 @@ function SubjectsField({ control }: { control: Control<ProfileValues> }) {
       {sheet.isOpen && (
         <SubjectSheet
           role="checkbox"
-          selectedIds={field.value}
+          selectedIds={value}
           onSelect={toggleSubject}
           onClose={sheet.close}
         >
           <Button label="Done" onPress={sheet.close} />
         </SubjectSheet>
       )}
-    </Field>
+    </>
   );
 }
 

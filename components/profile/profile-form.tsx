@@ -7,6 +7,7 @@ import { StudentFields } from "@/components/profile/student-fields";
 import { OnlineButton } from "@/components/ui/online-button";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { TextField } from "@/components/ui/text-field";
+import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useFormSubmit } from "@/hooks/use-form-submit";
 import { profileFormSchema, type ProfileValues } from "@/lib/domain/forms/profile-form";
@@ -59,6 +60,7 @@ export function ProfileForm({ role, submitLabel, onSaved, children }: ProfileFor
       ) : (
         <ExpertFields control={form.control} />
       )}
+      <UnsavedChangesGuard isEnabled={form.formState.isDirty && !submit.isBusy} />
     </ScrollBody>
   );
 }

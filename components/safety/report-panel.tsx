@@ -1,10 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
-import { useController } from "react-hook-form";
 
 import { Chip, ChipGroup } from "@/components/ui/chip";
-import { Field } from "@/components/ui/field";
+import { ChoiceField } from "@/components/ui/choice-field";
 import { OnlineButton } from "@/components/ui/online-button";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
@@ -43,7 +42,6 @@ export function ReportPanel({ title, targetType, targetId, onClose }: ReportPane
     defaultValues: { note: "" },
     resolver: zodResolver(reportFormSchema),
   });
-  const { field, fieldState } = useController({ control: form.control, name: "reason" });
   const submit = useFormSubmit(form, async (values) => {
     await createReport({ reportRequest: { ...values, clientId, targetType, targetId } }).unwrap();
     draft.clear();
@@ -57,22 +55,25 @@ export function ReportPanel({ title, targetType, targetId, onClose }: ReportPane
         {title}
       </Text>
       <Text color="muted">Only the Samjho team sees this. The other person isn’t told.</Text>
-      <Field label="What’s wrong?" error={fieldState.error?.message}>
-        <ChipGroup>
-          {zReportReason.options.map((reason) => (
-            <Chip
-              key={reason}
-              label={REASON_LABELS[reason]}
-              isSelected={reason === field.value}
-              onPress={() => field.onChange(reason)}
-            />
-          ))}
-        </ChipGroup>
-      </Field>
+      <ChoiceField control={form.control} name="reason" label="What’s wrong?">
+        {({ value, onChange }) => (
+          <ChipGroup>
+            {zReportReason.options.map((reason) => (
+              <Chip
+                key={reason}
+                label={REASON_LABELS[reason]}
+                isSelected={reason === value}
+                onPress={() => onChange(reason)}
+              />
+            ))}
+          </ChipGroup>
+        )}
+      </ChoiceField>
       <TextField
         control={form.control}
         name="note"
         label="Tell us more (optional)"
+        placeholder="What happened?"
         multiline
         characterLimit={LIMITS.reportNoteLength}
       />

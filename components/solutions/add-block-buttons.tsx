@@ -4,18 +4,20 @@ import { DrawingCanvas } from "@/components/drawing/drawing-canvas";
 import { ImageSourceButtons } from "@/components/media/image-source-buttons";
 import { Button } from "@/components/ui/button";
 import { useDisclosure } from "@/hooks/use-disclosure";
+import { useDrawingEditor } from "@/hooks/use-drawing-editor";
 import { type ImageSource, useImagePicker } from "@/hooks/use-image-picker";
 import type { BlockDraft } from "@/lib/domain/forms/solution-form";
 import type { ImageResponse } from "@/lib/generated/types.gen";
 
 interface AddBlockButtonsProps {
+  doubtId: string;
   photos: ImageResponse[];
   remainingCount: number;
   onAdd: (blocks: BlockDraft[]) => void;
 }
 
-export function AddBlockButtons({ photos, remainingCount, onAdd }: AddBlockButtonsProps) {
-  const canvas = useDisclosure();
+export function AddBlockButtons({ doubtId, photos, remainingCount, onAdd }: AddBlockButtonsProps) {
+  const editor = useDrawingEditor(doubtId);
   const sourceChoice = useDisclosure();
   const picker = useImagePicker(remainingCount, (images) =>
     onAdd(images.map((image) => ({ type: "image", image }))),
@@ -43,16 +45,14 @@ export function AddBlockButtons({ photos, remainingCount, onAdd }: AddBlockButto
           onPress={sourceChoice.toggle}
           {...buttonProps}
         />
-        <Button label="Add drawing" icon="brush-outline" onPress={canvas.open} {...buttonProps} />
+        <Button label="Add drawing" icon="brush-outline" onPress={editor.open} {...buttonProps} />
       </View>
       {sourceChoice.isOpen && <ImageSourceButtons onSelect={pickImages} />}
-      {canvas.isOpen && (
+      {editor.session && (
         <DrawingCanvas
           photos={photos}
-          initialPhotoId={undefined}
-          initialStrokes={[]}
+          session={editor.session}
           onSave={(image) => onAdd([{ type: "drawing", image }])}
-          onClose={canvas.close}
         />
       )}
     </View>

@@ -9,6 +9,7 @@ import { Card } from "@/components/ui/card";
 import { ConfirmationSheet } from "@/components/ui/confirmation";
 import { IconButton } from "@/components/ui/icon-button";
 import { OverlayButton } from "@/components/ui/overlay-button";
+import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { FORMULA_GROUP, SYMBOL_GROUPS } from "@/constants/symbols";
@@ -98,7 +99,11 @@ function TextBlockEditor({ control, index }: Pick<BlockEditorProps, "control" | 
         multiline
         symbolGroups={[FORMULA_GROUP, ...SYMBOL_GROUPS]}
       />
-      {hasFormula && <MathText text={text} />}
+      {hasFormula && (
+        <Section title="The student sees">
+          <MathText text={text} />
+        </Section>
+      )}
     </View>
   );
 }
@@ -126,21 +131,15 @@ function DrawingBlockEditor({
   photos,
   onChange,
 }: MediaBlockEditorProps & { photos: ImageResponse[] }) {
-  const editor = useDrawingEditor(image);
+  const editor = useDrawingEditor(image.clientId, image);
   return (
     <>
       <AttachmentPreview
         image={image}
         controls={<OverlayButton icon="pencil" label="Edit" onPress={editor.open} />}
       />
-      {editor.strokes && (
-        <DrawingCanvas
-          photos={photos}
-          initialPhotoId={image.sourceMediaId}
-          initialStrokes={editor.strokes}
-          onSave={onChange}
-          onClose={editor.close}
-        />
+      {editor.session && (
+        <DrawingCanvas photos={photos} session={editor.session} onSave={onChange} />
       )}
     </>
   );

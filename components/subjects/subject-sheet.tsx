@@ -43,7 +43,7 @@ export function SubjectSheet({
         Subjects
       </Text>
       <SearchField label="Search subjects" value={searchQuery} onChange={setSearchQuery} />
-      {!query.data && <QueryFallback query={query} subject="the subjects" />}
+      {!query.data && <QueryFallback query={query} subject="the subjects" skeleton="rows" />}
       {query.data && subjects.length === 0 && (
         <Text color="muted">No subject has that name. Try a shorter word.</Text>
       )}

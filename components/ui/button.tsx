@@ -13,8 +13,11 @@ const VARIANTS = {
   soft: { classes: "bg-accent-soft", color: "accent" },
   danger: { classes: "bg-danger", color: "white" },
   inverse: { classes: "bg-white", color: "gradient-start" },
-  link: { classes: "px-1", color: "accent" },
+  link: { classes: "min-w-touch px-1", color: "accent" },
 } as const;
+
+/** Stays legible, because the label of a disabled button can carry the reason. */
+const DISABLED_STYLE = { classes: "border border-border bg-surface", color: "muted" } as const;
 
 export interface ButtonProps {
   label: string;
@@ -42,7 +45,8 @@ export function Button({
 }: ButtonProps) {
   const isOnline = useIsOnline();
   const isUnavailable = isDisabled || (needsConnection && !isOnline);
-  const { classes, color } = VARIANTS[variant];
+  const { classes, color } =
+    isUnavailable && variant !== "link" ? DISABLED_STYLE : VARIANTS[variant];
   return (
     <Pressable
       role="button"
@@ -54,7 +58,7 @@ export function Button({
         "flex-row items-center justify-center gap-2 px-4 py-1 active:opacity-70",
         size === "small" ? "min-h-touch rounded-tile" : "min-h-control rounded-control",
         classes,
-        isUnavailable && "opacity-40",
+        isUnavailable && variant === "link" && "opacity-40",
         className,
       )}
     >

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 
-interface FieldProps extends PropsWithChildren {
+export interface FieldProps extends PropsWithChildren {
   label?: string;
   /** Shown at the end of the label's line: a counter or "Optional". */
   annotation?: string;

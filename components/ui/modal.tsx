@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { PropsWithChildren } from "react";
 import { Modal as NativeModal } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -13,8 +14,11 @@ interface ModalProps extends PropsWithChildren {
 
 /** A window above the navigator, shown while it is mounted. No swipe-back gesture reaches it. */
 export function Modal({ label, onClose, children }: ModalProps) {
+  // A pressed notification can push another screen while the modal is open.
+  const isScreenFocused = useIsFocused();
   return (
     <NativeModal
+      visible={isScreenFocused}
       aria-label={label}
       transparent
       statusBarTranslucent

@@ -35,7 +35,7 @@ interface OptionsSheetProps {
 export function OptionsSheet({ options, firstRow, onClose }: OptionsSheetProps) {
   const [selectedOption, setSelectedOption] = useState<MenuOption>();
   return (
-    <Sheet label="Options" onClose={onClose}>
+    <Sheet label="Options" hasInputAtEnd onClose={onClose}>
       {selectedOption?.renderPanel(onClose) ?? (
         <RowGroup>
           {firstRow}

@@ -4,10 +4,17 @@ import { RefreshControl, ScrollView, View } from "react-native";
 
 import { getVisibleData, QueryFallback, type QueryState } from "@/components/ui/query-view";
 import { Section } from "@/components/ui/section";
+import type { SkeletonLayout } from "@/components/ui/skeleton";
 import { Spinner } from "@/components/ui/spinner";
 import { useAction } from "@/hooks/use-action";
 import { useTheme } from "@/hooks/use-theme";
 import { flattenPages, type Pages } from "@/lib/domain/pages";
+
+// A search field above the list opens the keyboard, which covers the last rows.
+const KEYBOARD_PROPS = {
+  keyboardShouldPersistTaps: "handled",
+  keyboardDismissMode: "on-drag",
+} as const;
 
 interface PagedQuery<Item> extends QueryState<Pages<Item>> {
   hasNextPage: boolean;
@@ -19,10 +26,12 @@ interface PagedListProps<Item> {
   query: PagedQuery<Item>;
   /** Completes "We couldn’t load …". */
   subject: string;
+  skeleton?: SkeletonLayout;
   renderItem: (item: Item) => ReactElement;
   /** A title is shown wherever it differs from the previous item's. */
   getSectionTitle?: (item: Item) => string;
-  isIncluded?: (item: Item) => boolean;
+  /** Filters or sorts the loaded items. */
+  selectItems?: (items: Item[]) => Item[];
   header?: ReactNode;
   emptyState: ReactNode;
 }
@@ -31,16 +40,17 @@ interface PagedListProps<Item> {
 export function PagedList<Item extends { id: string }>({
   query,
   subject,
+  skeleton = "cards",
   renderItem,
   getSectionTitle,
-  isIncluded = () => true,
+  selectItems = (items) => items,
   header,
   emptyState,
 }: PagedListProps<Item>) {
   const { colors } = useTheme();
   const refresh = useAction(async () => query.refetch());
   const data = getVisibleData(query);
-  const items = flattenPages(data).filter(isIncluded);
+  const items = selectItems(flattenPages(data));
 
   function renderRow(item: Item, previousItem: Item | undefined) {
     const title = getSectionTitle?.(item);
@@ -59,7 +69,7 @@ export function PagedList<Item extends { id: string }>({
   );
   const fallback = (
     <View className="grow px-gutter">
-      {data ? emptyState : <QueryFallback query={query} subject={subject} />}
+      {data ? emptyState : <QueryFallback query={query} subject={subject} skeleton={skeleton} />}
     </View>
   );
   if (items.length === 0 && !header) {
@@ -68,6 +78,7 @@ export function PagedList<Item extends { id: string }>({
         tabIndex={0}
         refreshControl={refreshControl}
         contentContainerClassName="grow pt-1.5"
+        {...KEYBOARD_PROPS}
       >
         {fallback}
       </ScrollView>
@@ -87,7 +98,7 @@ export function PagedList<Item extends { id: string }>({
         if (query.hasNextPage) query.fetchNextPage();
       }}
       refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
+      {...KEYBOARD_PROPS}
       // By default a new first row would be inserted out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
     />

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/button";
-import { LoadingPlaceholder } from "@/components/ui/loading-placeholder";
 import { ScrollBody } from "@/components/ui/scroll-body";
+import { Skeleton, type SkeletonLayout } from "@/components/ui/skeleton";
 import { StatusMessage } from "@/components/ui/status-message";
 import { isRefusal, toFailure } from "@/lib/domain/failure";
 
@@ -17,19 +17,19 @@ interface QueryProps<Data> {
   query: QueryState<Data>;
   /** Completes "We couldn’t load …". */
   subject: string;
+  skeleton?: SkeletonLayout;
 }
 
 /** Renders `children` with the query's data, or else a screen body with its loading or error state. */
 export function QueryView<Data>({
-  query,
-  subject,
   children,
+  ...props
 }: QueryProps<Data> & { children: (data: Data) => ReactNode }) {
-  const data = getVisibleData(query);
+  const data = getVisibleData(props.query);
   if (data !== undefined) return children(data);
   return (
     <ScrollBody>
-      <QueryFallback query={query} subject={subject} />
+      <QueryFallback {...props} />
     </ScrollBody>
   );
 }
@@ -39,8 +39,8 @@ export function getVisibleData<Data>({ currentData, error }: QueryState<Data>): 
   return isRefusal(error) ? undefined : currentData;
 }
 
-export function QueryFallback({ query, subject }: QueryProps<unknown>) {
-  if (query.error === undefined) return <LoadingPlaceholder />;
+export function QueryFallback({ query, subject, skeleton = "detail" }: QueryProps<unknown>) {
+  if (query.error === undefined) return <Skeleton layout={skeleton} />;
   const { kind, message } = toFailure(query.error);
   if (kind === "refusal") {
     return <StatusMessage icon="eye-off" title="Not available" message={message} />;

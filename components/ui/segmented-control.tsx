@@ -24,7 +24,11 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-touch min-w-touch shrink grow p-0.5 active:opacity-70"
+            className={mergeClasses(
+              "min-h-touch min-w-touch shrink grow p-0.5 active:opacity-70",
+              // More segments fit only if each is as wide as its label needs.
+              options.length === 2 && "basis-0",
+            )}
           >
             <View
               className={mergeClasses(

@@ -37,17 +37,19 @@ export function SymbolKeyboard({ groups, input }: { groups: SymbolGroup[]; input
           onPress={input.deleteBackward}
         />
       </View>
-      <View className="flex-row flex-wrap gap-1.5">
+      <View className="-m-[3px] flex-row flex-wrap">
         {groups[groupIndex]?.keys.map(({ label, text }) => (
           <Pressable
             key={label}
             role="button"
             onPress={() => input.insertText(text)}
-            className="min-h-touch min-w-touch items-center justify-center rounded-xl border border-border bg-background px-2.5 active:opacity-70"
+            className="min-w-[16.66%] p-[3px] active:opacity-70"
           >
-            <Text variant="heading" className="font-semibold">
-              {label}
-            </Text>
+            <View className="min-h-touch items-center justify-center rounded-xl border border-border bg-background px-1.5">
+              <Text variant="heading" className="font-semibold">
+                {label}
+              </Text>
+            </View>
           </Pressable>
         ))}
       </View>

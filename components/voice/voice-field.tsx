@@ -2,10 +2,12 @@ import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
 import { mergeClasses } from "@/components/ui/class-names";
+import { ConfirmationSheet } from "@/components/ui/confirmation";
 import { Field } from "@/components/ui/field";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { LocalVoicePlayer } from "@/components/voice/voice-player";
+import { useDisclosure } from "@/hooks/use-disclosure";
 import {
   LEVEL_COUNT,
   type RecordingProgress,
@@ -23,6 +25,7 @@ interface VoiceFieldProps {
 
 export function VoiceField({ voiceNote, recorder, onDelete }: VoiceFieldProps) {
   const { progress } = recorder;
+  const deleteSheet = useDisclosure();
   return (
     <Field
       label="Voice note"
@@ -40,7 +43,7 @@ export function VoiceField({ voiceNote, recorder, onDelete }: VoiceFieldProps) {
             icon="trash-outline"
             label="Delete voice note"
             variant="plain"
-            onPress={onDelete}
+            onPress={deleteSheet.open}
           />
         </View>
       )}
@@ -56,6 +59,16 @@ export function VoiceField({ voiceNote, recorder, onDelete }: VoiceFieldProps) {
             Easier to say it? Up to {LIMITS.voiceSeconds / 60} minutes.
           </Text>
         </Card>
+      )}
+      {deleteSheet.isOpen && (
+        <ConfirmationSheet
+          icon="trash"
+          title="Delete this voice note?"
+          message="You can then record a new one."
+          confirmLabel="Delete"
+          onConfirm={onDelete}
+          onClose={deleteSheet.close}
+        />
       )}
     </Field>
   );

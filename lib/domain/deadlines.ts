@@ -5,11 +5,10 @@ import * as z from "zod";
 
 const PRESET_HOUR = 18;
 
-export const DEADLINE_PRESETS = [
-  { label: "Tomorrow", dayCount: 1 },
-  { label: "In 3 days", dayCount: 3 },
-  { label: "Next week", dayCount: 7 },
-];
+export interface DeadlinePreset {
+  label: string;
+  dueAt: string;
+}
 export const DEFAULT_DEADLINE_DAY_COUNT = 3;
 
 export const deadlineSchema = z
@@ -18,6 +17,24 @@ export const deadlineSchema = z
     (dueAt) => new Date(dueAt) >= addHours(new Date(), 1),
     "Pick a deadline at least 1 hour from now.",
   );
+
+export function listDeadlinePresets(now: Date): DeadlinePreset[] {
+  return [
+    { label: "Tomorrow", dueAt: getPresetDeadline(now, 1) },
+    { label: "In 3 days", dueAt: getPresetDeadline(now, 3) },
+    { label: "Next week", dueAt: getPresetDeadline(now, 7) },
+  ];
+}
+
+/** Every preset is later than both `dueAt` and `now`. */
+export function listExtensionPresets(dueAt: string, now: Date): DeadlinePreset[] {
+  if (new Date(dueAt) < now) return listDeadlinePresets(now);
+  return [
+    { label: "+1 day", dueAt: addDays(dueAt, 1).toISOString() },
+    { label: "+3 days", dueAt: addDays(dueAt, 3).toISOString() },
+    { label: "+1 week", dueAt: addDays(dueAt, 7).toISOString() },
+  ];
+}
 
 export function getPresetDeadline(start: Date, dayCount: number): string {
   return set(addDays(start, dayCount), {

@@ -36,7 +36,7 @@ export const UNEXPECTED_FAILURE: Failure = {
 export const NETWORK_FAILURE: Failure = {
   kind: "transient",
   code: "network",
-  message: "We couldn’t reach Samjho. Check your internet and try again.",
+  message: "Samjho can’t be reached. Check your internet and try again.",
 };
 
 export const STORAGE_FAILURE: Failure = {

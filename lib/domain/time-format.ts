@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { differenceInSeconds } from "date-fns/differenceInSeconds";
 import { format } from "date-fns/format";
+import { isSameYear } from "date-fns/isSameYear";
 
 import { formatCount } from "@/lib/domain/text";
 
@@ -15,18 +16,18 @@ export function formatTime(date: DateInput): string {
   return format(date, "h:mm aaa");
 }
 
-export function formatDate(date: DateInput): string {
-  return format(date, "EEE, d MMM");
+export function formatDate(date: DateInput, now: Date): string {
+  return format(date, isSameYear(date, now) ? "EEE, d MMM" : "d MMM yyyy");
 }
 
 export function formatDay(date: DateInput, now: Date): string {
-  return RELATIVE_DAY_NAMES[differenceInCalendarDays(date, now)] ?? formatDate(date);
+  return getRelativeDayName(date, now) ?? formatDate(date, now);
 }
 
 /** For use inside a sentence: "today, 6:00 pm" or "Tue, 12 Jan, 6:00 pm". */
 export function formatDateTime(date: DateInput, now: Date): string {
-  const relativeDay = RELATIVE_DAY_NAMES[differenceInCalendarDays(date, now)];
-  return `${relativeDay?.toLowerCase() ?? formatDate(date)}, ${formatTime(date)}`;
+  const day = getRelativeDayName(date, now)?.toLowerCase() ?? formatDate(date, now);
+  return `${day}, ${formatTime(date)}`;
 }
 
 export function formatAge(date: DateInput, now: Date): string {
@@ -56,4 +57,8 @@ export function formatInterval(start: DateInput, end: DateInput): string {
 export function formatTimer(seconds: number): string {
   const wholeSeconds = Math.floor(seconds);
   return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, "0")}`;
+}
+
+function getRelativeDayName(date: DateInput, now: Date): string | undefined {
+  return RELATIVE_DAY_NAMES[differenceInCalendarDays(date, now)];
 }

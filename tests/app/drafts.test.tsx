@@ -22,3 +22,14 @@ it.each([
   await pressControls(...path);
   expect(screen.getByLabelText(label)).toHaveDisplayValue("आधा लिखा ");
 });
+
+it("starts again after the draft is cleared", async () => {
+  await renderApp(await createSignedInDevice());
+  await pressControls("+ Ask");
+  await typeText("Title", "Never mind");
+
+  await pressControls("Clear", "Clear draft");
+
+  expect(screen.getByLabelText("Title")).toHaveDisplayValue("");
+  expect(screen.queryByText("Draft saved")).toBeNull();
+});

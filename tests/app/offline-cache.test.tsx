@@ -1,7 +1,15 @@
 import { screen } from "@testing-library/react-native";
+import { addHours } from "date-fns/addHours";
 
 import { buildDoubt, buildMessage, buildPage, PHOTO } from "@/tests/support/builders";
-import { advanceTime, pressControls, renderApp, restartApp } from "@/tests/support/render-app";
+import {
+  advanceTime,
+  pressControls,
+  renderApp,
+  restartApp,
+  setAppState,
+  setOnline,
+} from "@/tests/support/render-app";
 import { createSignedInDevice, type TestDevice } from "@/tests/support/test-device";
 
 let device: TestDevice;
@@ -94,4 +102,38 @@ it("downloads only thumbnails for a list", async () => {
   expect([...device.fileStore.files.values()].map(({ content }) => content)).toEqual([
     "https://api.example.com/media/photo/thumbnail",
   ]);
+});
+
+it("loads a photo that failed offline once the network returns", async () => {
+  device.server.responses["GET /doubts/doubt"] = buildDoubt({ images: [PHOTO] });
+  jest
+    .spyOn(device.fileStore, "downloadFile")
+    .mockRejectedValueOnce(new Error("Network unreachable"));
+  await renderApp(device);
+  await pressControls("Block on a slope");
+  await setOnline(false);
+
+  await setOnline(true);
+
+  expect(screen.getByLabelText("Question photo")).toBeOnTheScreen();
+});
+
+it("shows what changed in the background when the student returns", async () => {
+  await renderApp(device);
+  await setAppState("background");
+  device.server.responses["GET /doubts"] = buildPage(buildDoubt({ status: "solved" }));
+
+  await setAppState("active");
+
+  expect(screen.getByText("by Meera Iyer")).toBeOnTheScreen();
+});
+
+it("renews ages when the student returns from the background", async () => {
+  await renderApp(device);
+  await setAppState("background");
+  jest.setSystemTime(addHours(new Date(), 2));
+
+  await setAppState("active");
+
+  expect(screen.getByText("Physics · 3 h ago")).toBeOnTheScreen();
 });

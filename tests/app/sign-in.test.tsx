@@ -28,7 +28,7 @@ it("keeps the email when the server is unreachable", async () => {
 
   await requestCode();
 
-  expect(screen.getByText(/We couldn’t reach Samjho/)).toBeOnTheScreen();
+  expect(screen.getByText(/Samjho can’t be reached/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Email")).toHaveDisplayValue(STUDENT.email);
 });
 

@@ -4,12 +4,14 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 
 import { drawingSchema } from "@/lib/domain/drawing/drawing";
 import { zDrawingBlockRequest, zSolutionRequest } from "@/lib/generated/zod.gen";
-import { buildDoubt, EXPERT } from "@/tests/support/builders";
+import { buildDoubt, buildNotification, buildPage, EXPERT } from "@/tests/support/builders";
 import {
   advanceTime,
   pressControls,
+  pressHardwareBack,
   renderApp,
   restartApp,
+  setAppState,
   setOnline,
   simulateLayout,
   typeText,
@@ -39,6 +41,17 @@ it("asks for the notification permission after a claim", async () => {
   await pressControls("Claim");
 
   expect(device.pushSender.permission).toBe("granted");
+});
+
+it("lists the claim that expires first at the top", async () => {
+  device.server.responses["GET /doubts"] = buildPage(
+    buildDoubt({ id: "later", title: "Expires later" }),
+    buildDoubt({ id: "soon", title: "Expires soon", claimExpiresAt: "2027-01-13T10:00:00Z" }),
+  );
+
+  await pressControls("Assigned tab");
+
+  expect(screen.getAllByText(/^Expires/)[0]).toHaveTextContent("Expires soon");
 });
 
 describe("a text solution", () => {
@@ -157,5 +170,40 @@ describe("the canvas", () => {
     await pressControls("Close");
 
     expect(screen.getByText("Leave without saving?")).toBeOnTheScreen();
+  });
+
+  it("asks on Android's Back too", async () => {
+    tapPage(150, 30);
+
+    await pressHardwareBack();
+
+    expect(screen.getByText("Leave without saving?")).toBeOnTheScreen();
+  });
+
+  it("restores unsaved ink after the app was ended in the background", async () => {
+    tapPage(150, 30);
+    await setAppState("background");
+    await restartApp(device);
+
+    await pressControls("Assigned tab", "Solve", "Add drawing");
+
+    expect(await publishStrokes()).toMatchObject([{ points: [[500, 100]] }]);
+  });
+
+  it("does not restore ink that was discarded", async () => {
+    tapPage(150, 30);
+    await setAppState("background");
+    await setAppState("active");
+
+    await pressControls("Close", "Discard changes", "Add drawing");
+
+    expect(screen.getByLabelText("Save")).toBeDisabled();
+  });
+
+  it("is hidden while a pressed notification shows another screen", async () => {
+    act(() => device.pushSender.pressNotification(buildNotification({ userId: EXPERT.id })));
+    await advanceTime();
+
+    expect(screen.queryByText("Highlighter", { includeHiddenElements: true })).toBeNull();
   });
 });

@@ -96,7 +96,7 @@ describe("recording", () => {
 
   it("records again after a deletion", async () => {
     await recordFor(9);
-    await pressControls("Stop recording", "Delete voice note");
+    await pressControls("Stop recording", "Delete voice note", "Delete");
 
     await recordFor(3);
     await pressControls("Stop recording");

@@ -1,7 +1,7 @@
 import { addEventListener, type NetInfoState } from "@react-native-community/netinfo";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { type ReactElement, useEffect } from "react";
-import { AppState, type AppStateStatus } from "react-native";
+import { AppState, type AppStateStatus, BackHandler, Modal } from "react-native";
 
 import { createApp } from "@/app/app";
 import { useAppStore } from "@/hooks/use-store";
@@ -13,6 +13,7 @@ const SETTLE_MS = 200;
 
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
 
+const backListeners: Parameters<typeof BackHandler.addEventListener>[1][] = [];
 let rootElement: ReactElement;
 let runningStore: AppStore | undefined;
 
@@ -23,6 +24,10 @@ export async function renderApp(device: TestDevice): Promise<void> {
   jest.spyOn(AppState, "addEventListener").mockImplementation((_type, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
+  });
+  jest.spyOn(BackHandler, "addEventListener").mockImplementation((_type, listener) => {
+    backListeners.unshift(listener);
+    return { remove: () => backListeners.splice(backListeners.indexOf(listener), 1) };
   });
   const App = createApp(device.createServices());
   rootElement = (
@@ -70,6 +75,21 @@ export async function pressControls(...names: (string | RegExp)[]): Promise<void
     fireEvent.press(screen.queryAllByLabelText(name).at(-1) ?? screen.getByText(name));
     await advanceTime(0);
   }
+}
+
+/** Android's Back goes to the topmost modal, or else to the newest listener that handles it. */
+export async function pressHardwareBack(): Promise<void> {
+  const modal = screen.UNSAFE_queryAllByType(Modal).findLast(({ props }) => props.visible);
+  if (modal) fireEvent(modal, "requestClose");
+  else {
+    act(
+      () =>
+        void backListeners.some((listener) =>
+          listener({ type: "hardwareBackPress", timeStamp: 0 }),
+        ),
+    );
+  }
+  await advanceTime(0);
 }
 
 export async function typeText(label: string, text: string): Promise<void> {

@@ -25,13 +25,13 @@ export function ChatScreen({ route }: ScreenProps<"Chat">) {
   const loadedChat = getVisibleData(query);
   return (
     <Screen header={loadedChat ? <ChatHeader chat={loadedChat} /> : <BackHeader title="Chat" />}>
-      <QueryView query={query} subject="this chat">
+      <QueryView query={query} subject="this chat" skeleton="chat">
         {(chat) => (
-          // The open keyboard covers the footer's bottom inset.
+          // The open keyboard covers the footer's bottom inset. `automaticOffset` stays off:
+          // it can measure a pushed screen before Android has attached it.
           <KeyboardAvoidingView
             key={chat.id}
             behavior="padding"
-            automaticOffset
             keyboardVerticalOffset={-insets.bottom}
             style={{ flex: 1 }}
           >

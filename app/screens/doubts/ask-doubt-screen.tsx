@@ -3,8 +3,10 @@ import { Controller } from "react-hook-form";
 
 import type { ScreenProps } from "@/app/navigation/routes";
 import { PhotoField } from "@/components/media/photo-field";
-import { SubjectField } from "@/components/subjects/subject-field";
+import { SubjectPicker } from "@/components/subjects/subject-picker";
 import { Button } from "@/components/ui/button";
+import { ChoiceField } from "@/components/ui/choice-field";
+import { ClearDraftButton } from "@/components/ui/clear-draft-button";
 import { BackHeader } from "@/components/ui/header";
 import { Screen } from "@/components/ui/screen";
 import { ScrollBody } from "@/components/ui/scroll-body";
@@ -21,7 +23,7 @@ import { LIMITS } from "@/lib/domain/limits";
 export function AskDoubtScreen({ navigation, route }: ScreenProps<"AskDoubt">) {
   const recentSubjectIds = useRecentSubjectIds();
   const microphoneSheet = useDisclosure();
-  const { form, isDraftSaved, submit } = useDoubtForm(
+  const { form, draft, submit } = useDoubtForm(
     route.params?.outboxClientId,
     ({ clientId, recordId: doubtId }) => {
       if (!navigation.isFocused()) return;
@@ -45,8 +47,10 @@ export function AskDoubtScreen({ navigation, route }: ScreenProps<"AskDoubt">) {
         <BackHeader
           variant="close"
           title="Ask a doubt"
-          caption={isDraftSaved ? "Draft saved" : undefined}
-        />
+          caption={draft.isSaved ? "Draft saved" : undefined}
+        >
+          {!route.params?.outboxClientId && <ClearDraftButton draft={draft} />}
+        </BackHeader>
       }
     >
       <ScrollBody
@@ -60,18 +64,9 @@ export function AskDoubtScreen({ navigation, route }: ScreenProps<"AskDoubt">) {
           />
         }
       >
-        <Controller
-          control={control}
-          name="subjectId"
-          render={({ field, fieldState }) => (
-            <SubjectField
-              value={field.value}
-              suggestedIds={recentSubjectIds}
-              error={fieldState.error?.message}
-              onChange={field.onChange}
-            />
-          )}
-        />
+        <ChoiceField control={control} name="subjectId" label="Subject">
+          {(choice) => <SubjectPicker suggestedIds={recentSubjectIds} {...choice} />}
+        </ChoiceField>
         <TextField
           control={control}
           name="title"

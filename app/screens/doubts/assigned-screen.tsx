@@ -8,6 +8,7 @@ import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { StatusMessage } from "@/components/ui/status-message";
+import type { DoubtSummary } from "@/lib/generated/types.gen";
 import { api } from "@/lib/store/api/api";
 
 const SEGMENTS = [
@@ -34,6 +35,7 @@ export function AssignedScreen() {
       <PagedList
         query={query}
         subject="your doubts"
+        selectItems={status === "assigned" ? sortByTimeLeft : undefined}
         renderItem={(doubt) => <ExpertDoubtCard doubt={doubt} />}
         header={<SegmentedControl options={SEGMENTS} value={status} onChange={setStatus} />}
         emptyState={
@@ -51,4 +53,9 @@ export function AssignedScreen() {
       />
     </Screen>
   );
+}
+
+function sortByTimeLeft(doubts: DoubtSummary[]): DoubtSummary[] {
+  const getExpiryMs = (doubt: DoubtSummary) => new Date(doubt.claimExpiresAt ?? 0).getTime();
+  return [...doubts].sort((first, second) => getExpiryMs(first) - getExpiryMs(second));
 }

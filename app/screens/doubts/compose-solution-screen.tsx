@@ -94,6 +94,7 @@ export function ComposeSolutionScreen({ navigation, route }: ScreenProps<"Compos
             ))}
             {remainingCount > 0 ? (
               <AddBlockButtons
+                doubtId={doubtId}
                 photos={photos}
                 remainingCount={remainingCount}
                 onAdd={blocks.append}

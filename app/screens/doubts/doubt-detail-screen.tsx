@@ -9,13 +9,16 @@ import { StageTracker } from "@/components/doubt-detail/stage-tracker";
 import { StatusNotice } from "@/components/doubt-detail/status-notice";
 import { Timeline } from "@/components/doubt-detail/timeline";
 import { SolutionList } from "@/components/solutions/solution-list";
+import { Button } from "@/components/ui/button";
 import { BackHeader } from "@/components/ui/header";
 import { getVisibleData, QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { ScrollBody } from "@/components/ui/scroll-body";
 import { Text } from "@/components/ui/text";
 import { useMarkTargetRead } from "@/hooks/use-mark-target-read";
+import { useScrollTarget } from "@/hooks/use-scroll-target";
 import { formatClassAndBoard } from "@/lib/domain/doubt-labels";
+import type { DoubtResponse } from "@/lib/generated/types.gen";
 import { api } from "@/lib/store/api/api";
 
 export function DoubtDetailScreen({ route }: ScreenProps<"DoubtDetail">) {
@@ -42,19 +45,37 @@ export function DoubtDetailScreen({ route }: ScreenProps<"DoubtDetail">) {
             key={doubt.id}
             footer={doubt.status !== "cancelled" && <DoubtFooter doubt={doubt} />}
           >
-            {doubt.status !== "cancelled" && <StageTracker doubt={doubt} />}
-            <StatusNotice doubt={doubt} />
-            <Text role="heading" variant="title" selectable>
-              {doubt.title}
-            </Text>
-            <QuestionBody doubt={doubt} />
-            <PartnerCard doubt={doubt} />
-            <SolutionList doubt={doubt} />
-            <RatingCard doubt={doubt} />
-            <Timeline doubt={doubt} />
+            <DoubtContent doubt={doubt} />
           </ScrollBody>
         )}
       </QueryView>
     </Screen>
+  );
+}
+
+function DoubtContent({ doubt }: { doubt: DoubtResponse }) {
+  const [solutionRef, scrollToSolution] = useScrollTarget();
+  return (
+    <>
+      {doubt.status !== "cancelled" && <StageTracker doubt={doubt} />}
+      <StatusNotice doubt={doubt} />
+      {doubt.status === "solved" && (
+        <Button
+          label="Go to the solution"
+          icon="arrow-down"
+          variant="soft"
+          size="small"
+          onPress={scrollToSolution}
+        />
+      )}
+      <Text role="heading" variant="title" selectable>
+        {doubt.title}
+      </Text>
+      <QuestionBody doubt={doubt} />
+      <PartnerCard doubt={doubt} />
+      <SolutionList ref={solutionRef} doubt={doubt} />
+      <RatingCard doubt={doubt} />
+      <Timeline doubt={doubt} />
+    </>
   );
 }

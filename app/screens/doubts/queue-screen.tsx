@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { View } from "react-native";
 
 import { CapacityCard } from "@/components/doubts/capacity-card";
 import { QueueCard } from "@/components/doubts/queue-card";
@@ -31,7 +32,11 @@ export function QueueScreen() {
         renderItem={(doubt) => <QueueCard doubt={doubt} />}
         header={
           <>
-            {counts && <CapacityCard counts={counts} />}
+            {counts ? (
+              <CapacityCard counts={counts} />
+            ) : (
+              <View className="h-[82px] rounded-card bg-border/60" />
+            )}
             <SubjectFilter subjectIds={subjectIds} value={subjectId} onChange={setSubjectId} />
             <OfflineHint action="claim a doubt" />
           </>

@@ -26,7 +26,9 @@ export function SavedScreen() {
       <PagedList
         query={query}
         subject="your saved solutions"
-        isIncluded={(doubt) => !subjectId || doubt.subjectId === subjectId}
+        selectItems={(doubts) =>
+          doubts.filter((doubt) => !subjectId || doubt.subjectId === subjectId)
+        }
         renderItem={(doubt) => <StudentDoubtCard doubt={doubt} />}
         header={
           subjectIds.length > 0 && (

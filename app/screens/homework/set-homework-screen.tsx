@@ -4,6 +4,7 @@ import { randomUUID } from "expo-crypto";
 import type { ScreenProps } from "@/app/navigation/routes";
 import { HomeworkFields } from "@/components/homework/homework-fields";
 import { Button } from "@/components/ui/button";
+import { ClearDraftButton } from "@/components/ui/clear-draft-button";
 import { BackHeader } from "@/components/ui/header";
 import { OnlineButton } from "@/components/ui/online-button";
 import { Screen } from "@/components/ui/screen";
@@ -53,7 +54,9 @@ export function SetHomeworkScreen({ navigation, route }: ScreenProps<"SetHomewor
           variant="close"
           title="Set homework"
           caption={draft.isSaved ? "Draft saved" : undefined}
-        />
+        >
+          <ClearDraftButton draft={draft} />
+        </BackHeader>
       }
     >
       {students?.pages[0]?.items.length === 0 ? (

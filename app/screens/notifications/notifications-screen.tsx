@@ -1,16 +1,19 @@
 import { NotificationCard } from "@/components/notifications/notification-card";
 import { Button } from "@/components/ui/button";
 import { BackHeader } from "@/components/ui/header";
+import { OfflineHint } from "@/components/ui/offline-hint";
 import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
 import { StatusMessage } from "@/components/ui/status-message";
 import { useAction } from "@/hooks/use-action";
+import { useIsOnline } from "@/hooks/use-is-online";
 import { useNow } from "@/hooks/use-now";
 import { formatDay } from "@/lib/domain/time-format";
 import { api } from "@/lib/store/api/api";
 
 export function NotificationsScreen() {
   const now = useNow();
+  const isOnline = useIsOnline();
   const query = api.useListNotificationPagesInfiniteQuery(undefined);
   const unreadCount = api.useGetCountsQuery().data?.unreadNotifications ?? 0;
   const [markAllRead] = api.useMarkAllNotificationsReadMutation();
@@ -39,6 +42,8 @@ export function NotificationsScreen() {
       <PagedList
         query={query}
         subject="your notifications"
+        skeleton="rows"
+        header={!isOnline && unreadCount > 0 && <OfflineHint action="mark these as read" />}
         renderItem={(notification) => <NotificationCard notification={notification} />}
         getSectionTitle={({ createdAt }) => formatDay(createdAt, now)}
         emptyState={

@@ -19,6 +19,7 @@ export function BlockedPeopleScreen() {
       <PagedList
         query={query}
         subject="this list"
+        skeleton="rows"
         renderItem={(user) => <BlockedUserCard key={user.id} user={user} />}
         emptyState={
           <StatusMessage

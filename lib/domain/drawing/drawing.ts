@@ -24,6 +24,13 @@ export const drawingSchema = z.object({
   strokes: z.array(strokeSchema),
 });
 
+/** What is on the canvas. Without `photoId` the page is white. */
+export const canvasContentSchema = z.object({
+  photoId: z.string().optional(),
+  strokes: z.array(strokeSchema),
+});
+
+export type CanvasContent = z.infer<typeof canvasContentSchema>;
 export type Drawing = z.infer<typeof drawingSchema>;
 /** An `eraser` stroke exists only while it is drawn; it is never stored. */
 export type Stroke = z.infer<typeof strokeSchema>;

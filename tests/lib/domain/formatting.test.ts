@@ -1,7 +1,7 @@
 import { doubtFormSchema } from "@/lib/domain/forms/doubt-form";
 import { normalizeCode } from "@/lib/domain/forms/sign-in-forms";
 import { formatOrdinal, getShortName } from "@/lib/domain/text";
-import { formatDuration } from "@/lib/domain/time-format";
+import { formatDay, formatDuration } from "@/lib/domain/time-format";
 import { listWeekStarts } from "@/lib/domain/weeks";
 import { buildDoubtContent } from "@/tests/support/builders";
 
@@ -46,4 +46,11 @@ it.each([
   expect(doubtFormSchema.safeParse(buildDoubtContent({ title: "🧪".repeat(count) })).success).toBe(
     expected,
   );
+});
+
+it.each([
+  ["2027-01-05T12:00:00Z", "Tue, 5 Jan"],
+  ["2026-01-05T12:00:00Z", "5 Jan 2026"],
+])("formats the day of %s as %s", (date, expected) => {
+  expect(formatDay(date, new Date())).toBe(expected);
 });

@@ -3,22 +3,21 @@ import { Keyboard, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Chip, ChipGroup } from "@/components/ui/chip";
-import { Field } from "@/components/ui/field";
 import { useNow } from "@/hooks/use-now";
 import { useServices } from "@/hooks/use-services";
 import type { DateTimePickerProps } from "@/lib/device/device-services";
-import { DEADLINE_PRESETS, getPresetDeadline } from "@/lib/domain/deadlines";
+import type { DeadlinePreset } from "@/lib/domain/deadlines";
 import { formatDate, formatTime } from "@/lib/domain/time-format";
 
 type PickerMode = DateTimePickerProps["mode"];
 
-interface DeadlineFieldProps {
+interface DeadlinePickerProps {
   value: string;
-  error: string | undefined;
+  presets: DeadlinePreset[];
   onChange: (dueAt: string) => void;
 }
 
-export function DeadlineField({ value, error, onChange }: DeadlineFieldProps) {
+export function DeadlinePicker({ value, presets, onChange }: DeadlinePickerProps) {
   const { DateTimePicker } = useServices();
   const now = useNow();
   const [mode, setMode] = useState<PickerMode | null>(null);
@@ -29,23 +28,20 @@ export function DeadlineField({ value, error, onChange }: DeadlineFieldProps) {
   }
 
   return (
-    <Field label="Deadline" error={error}>
+    <>
       <ChipGroup>
-        {DEADLINE_PRESETS.map(({ label, dayCount }) => {
-          const dueAt = getPresetDeadline(now, dayCount);
-          return (
-            <Chip
-              key={label}
-              label={label}
-              isSelected={dueAt === value}
-              onPress={() => onChange(dueAt)}
-            />
-          );
-        })}
+        {presets.map(({ label, dueAt }) => (
+          <Chip
+            key={label}
+            label={label}
+            isSelected={dueAt === value}
+            onPress={() => onChange(dueAt)}
+          />
+        ))}
       </ChipGroup>
       <View className="flex-row gap-2">
         <Button
-          label={formatDate(value)}
+          label={formatDate(value, now)}
           icon="calendar-outline"
           variant={mode === "date" ? "soft" : "secondary"}
           className="shrink grow"
@@ -66,6 +62,6 @@ export function DeadlineField({ value, error, onChange }: DeadlineFieldProps) {
           onClose={() => setMode(null)}
         />
       )}
-    </Field>
+    </>
   );
 }

@@ -4,7 +4,6 @@ import { View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { Card } from "@/components/ui/card";
 import { CardHeading } from "@/components/ui/card-heading";
-import { Field } from "@/components/ui/field";
 import { ModalHeader } from "@/components/ui/header";
 import { Icon } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
@@ -19,24 +18,23 @@ import { formatCount, joinDetails } from "@/lib/domain/text";
 import type { StudentResponse } from "@/lib/generated/types.gen";
 import { api } from "@/lib/store/api/api";
 
-interface StudentFieldProps {
+interface StudentPickerProps {
   /** Empty until a student is chosen. */
   studentName: string;
-  error: string | undefined;
   onSelect: (student: StudentResponse) => void;
 }
 
-export function StudentField({ studentName, error, onSelect }: StudentFieldProps) {
-  const picker = useDisclosure();
+export function StudentPicker({ studentName, onSelect }: StudentPickerProps) {
+  const modal = useDisclosure();
 
   function selectStudent(student: StudentResponse) {
     onSelect(student);
-    picker.close();
+    modal.close();
   }
 
   return (
-    <Field label="Student" error={error}>
-      <Card className="rounded-control py-2.5" onPress={picker.open}>
+    <>
+      <Card className="rounded-control py-2.5" onPress={modal.open}>
         <CardHeading
           title={studentName || "Choose a student"}
           caption={studentName ? "Tap to change" : "From those you have helped"}
@@ -50,15 +48,15 @@ export function StudentField({ studentName, error, onSelect }: StudentFieldProps
           trailing={<Icon name="chevron-down" />}
         />
       </Card>
-      {picker.isOpen && <StudentPicker onSelect={selectStudent} onClose={picker.close} />}
-    </Field>
+      {modal.isOpen && <StudentSearch onSelect={selectStudent} onClose={modal.close} />}
+    </>
   );
 }
 
-function StudentPicker({
+function StudentSearch({
   onSelect,
   onClose,
-}: Pick<StudentFieldProps, "onSelect"> & { onClose: () => void }) {
+}: Pick<StudentPickerProps, "onSelect"> & { onClose: () => void }) {
   const [text, setText] = useState("");
   const query = api.useListStudentPagesInfiniteQuery({
     searchQuery: useDebouncedValue(text.trim()),
@@ -72,6 +70,7 @@ function StudentPicker({
         <PagedList
           query={query}
           subject="your students"
+          skeleton="rows"
           renderItem={(student) => (
             <Card onPress={() => onSelect(student)}>
               <CardHeading

@@ -1,21 +1,19 @@
 import { SubjectChip } from "@/components/subjects/subject-chip";
 import { SubjectSheet } from "@/components/subjects/subject-sheet";
 import { Chip, ChipGroup } from "@/components/ui/chip";
-import { Field } from "@/components/ui/field";
 import { useDisclosure } from "@/hooks/use-disclosure";
 import { useSubjects } from "@/hooks/use-subjects";
 
 const SHORTCUT_COUNT = 2;
 
-interface SubjectFieldProps {
+interface SubjectPickerProps {
   value: string;
   /** The first of these get a chip of their own. */
   suggestedIds: string[];
-  error: string | undefined;
   onChange: (subjectId: string) => void;
 }
 
-export function SubjectField({ value, suggestedIds, error, onChange }: SubjectFieldProps) {
+export function SubjectPicker({ value, suggestedIds, onChange }: SubjectPickerProps) {
   const sheet = useDisclosure();
   const shortcutIds = [...new Set(suggestedIds)].slice(0, SHORTCUT_COUNT);
   const subjects = useSubjects(
@@ -28,7 +26,7 @@ export function SubjectField({ value, suggestedIds, error, onChange }: SubjectFi
   }
 
   return (
-    <Field label="Subject" error={error}>
+    <>
       <ChipGroup>
         {subjects.map((subject) => (
           <SubjectChip
@@ -49,6 +47,6 @@ export function SubjectField({ value, suggestedIds, error, onChange }: SubjectFi
           onClose={sheet.close}
         />
       )}
-    </Field>
+    </>
   );
 }
