@@ -34,6 +34,12 @@ export default defineConfig({
       grep: /full$/,
       use: { viewport: { width: 320, height: 568 } },
     },
+    {
+      name: "screenshots-large-text",
+      testDir: screenshotsDirectory,
+      grep: /full$/,
+      use: { viewport: { width: 360, height: 780 } },
+    },
   ],
   webServer: [
     {

@@ -8,10 +8,10 @@ interface FakePushSender extends PushSender {
 }
 
 /** Records notifications instead of showing them, for the browser preview and for tests. */
-export function createFakePushSender(): FakePushSender {
+export function createFakePushSender(permission: PushPermission = "undetermined"): FakePushSender {
   const listeners = new Set<(notification: NotificationResponse) => void>();
   const fake: FakePushSender = {
-    permission: "undetermined",
+    permission,
     displayed: [],
     getPermission: () => Promise.resolve(fake.permission),
     register: () => {

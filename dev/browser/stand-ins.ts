@@ -29,7 +29,9 @@ export async function createBrowserStandIns(): Promise<Partial<DeviceServices>> 
     tokenStore,
     system,
     DateTimePicker,
-    pushSender: createFakePushSender(),
+    pushSender: createFakePushSender(
+      window.location.search === "?deny-notifications" ? "denied" : "undetermined",
+    ),
     fileStore: await createBrowserFileStore(),
   };
 }

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import * as api from "@/e2e/support/api";
 import { LIMITS } from "@/lib/domain/limits";
 import type { HomeworkResponse } from "@/lib/generated/types.gen";
@@ -30,7 +32,14 @@ export async function createPairWithLongestTexts(): Promise<api.Pair> {
   });
 
   await api.createDoubt(student, buildFields("Balancing a redox"));
-  await api.createAssignedDoubt(pair, buildFields("Splitting the middle term"));
+  const { chatId } = await api.createAssignedDoubt(pair, buildFields("Splitting the middle term"));
+  api.executeSql(
+    "INSERT INTO messages (id, client_id, chat_id, author_id, body, is_masked, sent_at) VALUES (?1, ?1, ?2, ?3, ?4, 0, datetime('now'))",
+    randomUUID(),
+    String(chatId),
+    expert.user.id,
+    padText("Now solve", LIMITS.messageLength),
+  );
   const solved = await api.createAssignedDoubt(pair, buildFields("Why is it mg sin"));
   await api.publishSolution(expert, solved.id, padText("Quick check", LIMITS.blockTextLength));
   await student.client.put(`/doubts/${solved.id}/bookmark`);

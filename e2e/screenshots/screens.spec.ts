@@ -1,10 +1,24 @@
 import { AxeBuilder } from "@axe-core/playwright";
-import { type BrowserContext, expect } from "@playwright/test";
+import { type BrowserContext, expect, type Page } from "@playwright/test";
 
-import { createPairWithLongestTexts } from "@/e2e/screenshots/longest-texts";
-import { type AccountName, SCENES } from "@/e2e/screenshots/scenes";
-import * as api from "@/e2e/support/api";
+import { getAccount } from "@/e2e/screenshots/accounts";
+import { emulateLargeText, emulateSafeArea } from "@/e2e/screenshots/emulation";
+import { ACCOUNT_SCENES } from "@/e2e/screenshots/scenes/account";
+import { ASKING_SCENES } from "@/e2e/screenshots/scenes/asking";
+import { CHAT_SCENES } from "@/e2e/screenshots/scenes/chat";
+import { DOUBT_SCENES } from "@/e2e/screenshots/scenes/doubt";
+import { HOMEWORK_SCENES } from "@/e2e/screenshots/scenes/homework";
+import { SOLVING_SCENES } from "@/e2e/screenshots/scenes/solving";
 import { test } from "@/e2e/support/fixtures";
+
+const SCENES = [
+  ...ACCOUNT_SCENES,
+  ...ASKING_SCENES,
+  ...DOUBT_SCENES,
+  ...CHAT_SCENES,
+  ...SOLVING_SCENES,
+  ...HOMEWORK_SCENES,
+];
 
 /** Covers the search debounce, image decoding and typesetting. */
 const SETTLE_DELAY_MS = 1_200;
@@ -19,54 +33,36 @@ for (const { screen, state: mainState = "full", account, steps = [], request } o
       };
       const phone = await openPhone(account && (await getAccount(account, variant === "small")), {
         beforeStart,
-        permissions: state === "denied" ? [] : ["microphone"],
+        ...(state === "denied" ? { url: "/?deny-notifications" } : { permissions: ["microphone"] }),
       });
       const { page } = phone;
       await page.addStyleTag({ content: '[aria-label="Dev tools"] { display: none }' });
+      if (variant !== "small") await emulateSafeArea(page);
+      if (variant === "large-text") await emulateLargeText(page);
+      await page.getByRole("heading").first().waitFor();
 
       for (const step of steps) {
         await (typeof step === "function" ? step(phone) : phone.pressButton(step));
       }
-      await page.waitForTimeout(SETTLE_DELAY_MS);
       if (state !== "loading") await expect(page.getByRole("progressbar")).toHaveCount(0);
+      await page.waitForTimeout(SETTLE_DELAY_MS);
       if (request && state === "offline") {
         await phone.setOffline(true);
         await expect(phone.getText(/You’re offline/).first()).toBeVisible();
       }
       await page.screenshot({ path: `screenshots/${variant}/${screen}-${state}.png` });
 
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      const seriousViolations = violations.filter(
-        ({ impact }) => impact === "serious" || impact === "critical",
-      );
-      expect(seriousViolations.map(({ id, nodes }) => `${id}: ${String(nodes[0]?.html)}`)).toEqual(
-        [],
-      );
+      expect(await listSeriousViolations(page)).toEqual([]);
     });
   }
 }
 
-async function getAccount(name: AccountName, hasLongestTexts: boolean): Promise<api.Account> {
-  switch (name) {
-    case "student":
-    case "expert":
-      if (hasLongestTexts) return (await createPairWithLongestTexts())[name];
-      return api.signIn(name === "student" ? "aarav@example.com" : "meera@example.com");
-    case "newStudent":
-      return api.createStudent();
-    case "newExpert":
-      return api.createExpert({ subjects: ["psychology", "computer-science"] });
-    case "pendingExpert":
-      return api.signIn("kabir@example.com");
-    case "suspended":
-      return api.setStatus(await api.createStudent(), "suspended");
-    case "withoutProfile":
-      return api.signIn();
-    case "blocker": {
-      const pair = { student: await api.createStudent(), expert: await api.createExpert() };
-      await api.createSolvedDoubt(pair);
-      await pair.student.client.put(`/blocked-users/${pair.expert.user.id}`);
-      return pair.student;
-    }
-  }
+async function listSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ["violations"] })
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .map(({ id, nodes }) => `${id}: ${String(nodes[0]?.html)}`);
 }

@@ -17,6 +17,7 @@ interface Fixtures {
 }
 
 interface PhoneOptions extends BrowserContextOptions {
+  url?: string;
   beforeStart?: (context: BrowserContext) => Promise<unknown>;
 }
 
@@ -33,7 +34,7 @@ export const test = baseTest.extend<Fixtures>({
   openPhone: async ({ browser, baseURL }, provide) => {
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: Error[] = [];
-    await provide(async (account, { beforeStart, ...options } = {}) => {
+    await provide(async (account, { url = "/", beforeStart, ...options } = {}) => {
       const localStorage = account
         ? [
             { name: "auth_token", value: account.token },
@@ -52,7 +53,7 @@ export const test = baseTest.extend<Fixtures>({
       await beforeStart?.(context);
       const page = await context.newPage();
       page.on("pageerror", (error) => uncaughtErrors.push(error));
-      await page.goto("/");
+      await page.goto(url);
       return new Phone(page);
     });
     for (const context of contexts) await context.close();
