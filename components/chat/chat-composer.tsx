@@ -77,12 +77,7 @@ function ImageDraft({
         <AttachmentImage image={image} fit="cover" />
       </View>
       <Button label="Crop" icon="crop" variant="soft" size="small" onPress={editor.open} />
-      <Button
-        label="Remove photo"
-        variant="secondary"
-        size="small"
-        onPress={() => onChange(null)}
-      />
+      <IconButton icon="trash-outline" label="Remove photo" onPress={() => onChange(null)} />
       {editor.isOpen && <CropEditor image={image} onSave={onChange} onClose={editor.close} />}
     </View>
   );

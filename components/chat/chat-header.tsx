@@ -28,7 +28,7 @@ export function ChatHeader({ chat }: { chat: ChatResponse }) {
       <Pressable
         role="button"
         onPress={() => navigation.navigate("DoubtDetail", { doubtId: chat.doubtId }, { pop: true })}
-        className="min-h-touch flex-row items-center gap-2 border-t border-border bg-surface px-gutter active:opacity-70"
+        className="min-h-touch flex-row items-center gap-2 border-y border-border bg-surface px-gutter active:opacity-70"
       >
         <Icon name={subjectStyle.icon} size={16} color={subjectStyle.color} />
         <Text variant="caption" color="foreground" numberOfLines={1} className="flex-1 font-bold">

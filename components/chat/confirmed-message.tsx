@@ -61,5 +61,5 @@ function CopyRow({ text, onCopied }: { text: string; onCopied: () => void }) {
     showSuccess("Copied.");
     onCopied();
   });
-  return <Row icon="copy-outline" label="Copy text" onPress={copy.run} />;
+  return <Row icon="copy-outline" label="Copy text" hasChevron={false} onPress={copy.run} />;
 }

@@ -16,6 +16,8 @@ import { formatInterval } from "@/lib/domain/time-format";
 import type { DoubtAction, DoubtResponse } from "@/lib/generated/types.gen";
 
 const ONLINE_ACTIONS: DoubtAction[] = ["claim", "cancel", "release", "reopen"];
+/** A longer name would wrap the chat button's label. */
+const MAX_NAME_LENGTH = 12;
 
 export function DoubtFooter({ doubt }: { doubt: DoubtResponse }) {
   const { id: doubtId, chatId, studentId, studentName, subjectId, reopenExpiresAt } = doubt;
@@ -82,6 +84,7 @@ function formatChatLabel(
   { expertName, unreadMessageCount }: DoubtResponse,
   hasRoomForName: boolean,
 ): string {
-  const label = hasRoomForName && expertName ? `Chat with ${getShortName(expertName)}` : "Chat";
+  const name = hasRoomForName && expertName ? getShortName(expertName) : "";
+  const label = name && name.length <= MAX_NAME_LENGTH ? `Chat with ${name}` : "Chat";
   return unreadMessageCount > 0 ? `${label} (${unreadMessageCount})` : label;
 }

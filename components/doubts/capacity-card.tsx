@@ -13,7 +13,7 @@ export function CapacityCard({ counts }: { counts: CountsResponse }) {
   const freeCount = maxAssignedDoubts - assigned;
   return (
     <HeroCard
-      title={`You’re holding ${assigned} of ${maxAssignedDoubts}`}
+      title={`You’re holding ${assigned}\u00A0of\u00A0${maxAssignedDoubts}`}
       caption={
         freeCount > 0
           ? `Room for ${formatCount(freeCount, "more doubt")}`

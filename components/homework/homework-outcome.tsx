@@ -26,7 +26,7 @@ export function HomeworkOutcome({ homework }: { homework: HomeworkResponse }) {
   }
   if (homework.grade === null) {
     return (
-      <Card className="flex-row items-center justify-between">
+      <Card className="flex-row flex-wrap items-center justify-between">
         <HomeworkStatusPill homework={homework} />
         <IconCaption icon="calendar-outline" text={describeTiming(homework, now)} />
       </Card>

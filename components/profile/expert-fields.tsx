@@ -106,9 +106,7 @@ function ExpertSubjectPicker({
           selectedIds={value}
           onSelect={toggleSubject}
           onClose={sheet.close}
-        >
-          <Button label="Done" onPress={sheet.close} />
-        </SubjectSheet>
+        />
       )}
     </>
   );

@@ -1,4 +1,3 @@
-import { Icon } from "@/components/ui/icon";
 import { RadioMark } from "@/components/ui/radio-mark";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
@@ -28,7 +27,6 @@ export function AppearanceRow() {
     <>
       <Row icon="moon-outline" label="Appearance" onPress={sheet.open}>
         <Text variant="caption">{OPTIONS.find(({ value }) => value === preference)?.label}</Text>
-        <Icon name="chevron-forward" size={16} color="muted" />
       </Row>
       {sheet.isOpen && (
         <Sheet label="Appearance" onClose={sheet.close}>
@@ -40,6 +38,7 @@ export function AppearanceRow() {
               <Row
                 key={value}
                 role="radio"
+                hasChevron={false}
                 aria-checked={value === preference}
                 icon={icon}
                 label={label}

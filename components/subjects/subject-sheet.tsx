@@ -1,6 +1,8 @@
-import { type PropsWithChildren, useState } from "react";
+import { useState } from "react";
+import { View } from "react-native";
 
 import { SubjectChip } from "@/components/subjects/subject-chip";
+import { Button } from "@/components/ui/button";
 import { ChipGroup } from "@/components/ui/chip";
 import { QueryFallback } from "@/components/ui/query-view";
 import { SearchField } from "@/components/ui/search-field";
@@ -11,7 +13,7 @@ import { useSubjects } from "@/hooks/use-subjects";
 import { matchesSearch } from "@/lib/domain/text";
 import { api } from "@/lib/store/api/api";
 
-interface SubjectSheetProps extends PropsWithChildren {
+interface SubjectSheetProps {
   role: "radio" | "checkbox";
   selectedIds: string[];
   /** Listed first, in this order. */
@@ -27,7 +29,6 @@ export function SubjectSheet({
   suggestedIds = [],
   onSelect,
   onClose,
-  children,
 }: SubjectSheetProps) {
   const { board } = useCurrentUser();
   const query = api.useListSubjectsQuery();
@@ -39,9 +40,12 @@ export function SubjectSheet({
 
   return (
     <Sheet label="Subjects" onClose={onClose}>
-      <Text role="heading" variant="title">
-        Subjects
-      </Text>
+      <View className="flex-row items-center justify-between">
+        <Text role="heading" variant="title">
+          Subjects
+        </Text>
+        {role === "checkbox" && <Button label="Done" size="small" onPress={onClose} />}
+      </View>
       <SearchField label="Search subjects" value={searchQuery} onChange={setSearchQuery} />
       {!query.data && <QueryFallback query={query} subject="the subjects" skeleton="rows" />}
       {query.data && subjects.length === 0 && (
@@ -58,7 +62,6 @@ export function SubjectSheet({
           />
         ))}
       </ChipGroup>
-      {children}
     </Sheet>
   );
 }

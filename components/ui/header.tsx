@@ -48,6 +48,7 @@ export function BackHeader({ variant = "back", avatar, onBack, ...props }: BackH
           {avatar}
         </>
       }
+      titleVariant={avatar ? "heading" : "title"}
       {...props}
     />
   );
@@ -64,16 +65,17 @@ export function ModalHeader({ onClose, ...props }: HeaderProps & { onClose: () =
 
 function CompactHeader({
   leading,
+  titleVariant = "title",
   title,
   caption,
   children,
-}: HeaderProps & { leading: ReactNode }) {
+}: HeaderProps & { leading: ReactNode; titleVariant?: "title" | "heading" }) {
   return (
     <View className="flex-row items-center gap-2 px-gutter py-2.5">
       {leading}
       <View className="flex-1 pl-1">
         {title !== undefined && (
-          <Text role="heading" variant="title" numberOfLines={1}>
+          <Text role="heading" variant={titleVariant} numberOfLines={1}>
             {title}
           </Text>
         )}

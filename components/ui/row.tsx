@@ -11,6 +11,7 @@ interface RowProps extends Omit<PressableProps, "children" | "onPress">, PropsWi
   icon: IconName;
   label: string;
   isDestructive?: boolean;
+  hasChevron?: boolean;
   onPress: () => void;
 }
 
@@ -26,8 +27,16 @@ export function RowGroup({ children }: PropsWithChildren) {
   );
 }
 
-/** `children` replace the chevron at the row's end. */
-export function Row({ icon, label, isDestructive = false, onPress, children, ...props }: RowProps) {
+/** `children` are shown at the row's end. */
+export function Row({
+  icon,
+  label,
+  isDestructive = false,
+  hasChevron = true,
+  onPress,
+  children,
+  ...props
+}: RowProps) {
   const color = isDestructive ? "error" : "foreground";
   return (
     <Pressable
@@ -44,14 +53,15 @@ export function Row({ icon, label, isDestructive = false, onPress, children, ...
       <Text color={color} className="flex-1 font-semibold">
         {label}
       </Text>
-      {children ?? <Icon name="chevron-forward" size={16} color="muted" />}
+      {children}
+      {hasChevron && <Icon name="chevron-forward" size={16} color="muted" />}
     </Pressable>
   );
 }
 
 export function ToggleRow({ isOn, ...props }: RowProps & { isOn: boolean }) {
   return (
-    <Row role="switch" aria-checked={isOn} {...props}>
+    <Row role="switch" hasChevron={false} aria-checked={isOn} {...props}>
       <View
         className={mergeClasses(
           "w-12 rounded-full p-[3px]",

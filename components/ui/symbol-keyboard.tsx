@@ -45,7 +45,7 @@ export function SymbolKeyboard({ groups, input }: { groups: SymbolGroup[]; input
             onPress={() => input.insertText(text)}
             className="min-w-[16.66%] p-[3px] active:opacity-70"
           >
-            <View className="min-h-touch items-center justify-center rounded-xl border border-border bg-background px-1.5">
+            <View className="min-h-touch items-center justify-center rounded-xl border border-border bg-background px-2">
               <Text variant="heading" className="font-semibold">
                 {label}
               </Text>

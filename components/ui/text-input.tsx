@@ -14,7 +14,7 @@ export function TextInput({
     <NativeTextInput
       placeholderTextColor={colors.muted}
       keyboardAppearance={scheme}
-      className={mergeClasses("min-w-0 flex-1 font-regular text-input outline-none", className)}
+      className={mergeClasses("min-w-0 flex-1 font-regular text-input", className)}
       style={{ color: colors.foreground }}
       {...props}
     />

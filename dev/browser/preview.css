@@ -2,3 +2,9 @@
 textarea {
   field-sizing: content;
 }
+
+/* A phone draws no focus ring. The field's own border shows the focus. */
+input,
+textarea {
+  outline: none;
+}

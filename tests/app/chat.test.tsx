@@ -82,8 +82,8 @@ describe("a refused photo", () => {
     await sendPhoto();
   });
 
-  it("can be retried", async () => {
-    await pressControls("Retry");
+  it.each(["Retry", "Retry upload"])("is sent after %s", async (label) => {
+    await pressControls(label);
 
     expect(listStoredMessages()).toEqual(["photo"]);
   });

@@ -120,7 +120,7 @@ describe("Submit", () => {
 
     await pressControls("Hand in");
 
-    expect(screen.getByText("Not sent yet. It counts from when it arrives")).toBeOnTheScreen();
+    expect(screen.getByText("Your work counts from when it reaches us.")).toBeOnTheScreen();
   });
 });
 

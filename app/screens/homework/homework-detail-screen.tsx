@@ -6,6 +6,7 @@ import { SubmissionList } from "@/components/homework/submission-list";
 import { OutboxItemDetail } from "@/components/outbox/outbox-item-detail";
 import { buildPersonOptions, buildReportOption } from "@/components/safety/menu-options";
 import { BackHeader } from "@/components/ui/header";
+import { Notice } from "@/components/ui/notice";
 import { OptionsMenu } from "@/components/ui/options-menu";
 import { getVisibleData, QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
@@ -43,7 +44,12 @@ export function HomeworkDetailScreen({ route }: ScreenProps<"HomeworkDetail">) {
           >
             <HomeworkOutcome homework={homework} />
             {queuedSubmission && (
-              <Section title="Not sent yet. It counts from when it arrives">
+              <Section title="Not sent yet">
+                <Notice
+                  icon="time-outline"
+                  tone="warning"
+                  message="Your work counts from when it reaches us."
+                />
                 <OutboxItemDetail item={queuedSubmission} />
               </Section>
             )}

@@ -3,6 +3,7 @@ import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolki
 import type { PendingMessage } from "@/lib/domain/pending-message";
 import { getNextSequenceNumber, sortBySequence } from "@/lib/domain/sequence";
 import type { ServerEvent } from "@/lib/generated/types.gen";
+import { uploadFinished } from "@/lib/store/media/uploads-slice";
 import { sessionEnded, sessionStarted } from "@/lib/store/session/session-slice";
 
 interface ChatState {
@@ -66,7 +67,13 @@ export const chatSlice = createSlice({
         ...initialState,
         pendingMessages: payload.userData.pendingMessages,
       }))
-      .addCase(sessionEnded, () => initialState),
+      .addCase(sessionEnded, () => initialState)
+      // Retrying a photo retries its message.
+      .addCase(uploadFinished, (state, { payload }) => {
+        for (const message of Object.values(state.pendingMessages)) {
+          if (message.image?.clientId === payload.clientId) message.error = null;
+        }
+      }),
   selectors: {
     selectPendingMessages: createSelector(
       (state: ChatState) => state.pendingMessages,
