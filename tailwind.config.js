@@ -16,6 +16,7 @@ module.exports = {
     fontSize: {
       display: ["28px", { lineHeight: "34px", letterSpacing: "-0.6px" }],
       title: ["20px", { lineHeight: "26px", letterSpacing: "-0.4px" }],
+      header: ["20px", { lineHeight: "26px", letterSpacing: "-0.4px" }],
       heading: ["16px", { lineHeight: "21px", letterSpacing: "-0.2px" }],
       input: "16px",
       body: ["15px", "22px"],

@@ -43,7 +43,7 @@ export function useImagePicker(maxCount: number, onPick: (images: LocalImage[]) 
     return uris;
   }
 
-  /** One at a time, because each is decoded at full size. A bad file costs no other. */
+  /** One at a time, because each is decoded at full size. A file that fails is skipped. */
   async function saveImages(uris: string[]): Promise<void> {
     const images = [];
     dispatch(compressionToggled(true));

@@ -80,7 +80,7 @@ function TabButton({ label, icon, selectedIcon, isSelected, hasBadge, onPress }:
           <View className="absolute -right-1 -top-0.5 h-3 w-3 rounded-full border-2 border-background bg-danger" />
         )}
       </View>
-      <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1}>
+      <Text variant="tab" color={color} numberOfLines={1}>
         {label}
       </Text>
     </Pressable>

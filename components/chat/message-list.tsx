@@ -66,7 +66,7 @@ export function MessageList({ chatId }: { chatId: string }) {
 
   function renderHistoryStart() {
     if (!query.currentData) {
-      return <QueryFallback query={query} subject="the messages" skeleton="chat" />;
+      return <QueryFallback query={query} resourceName="the messages" skeleton="chat" />;
     }
     if (query.hasNextPage) return query.isFetching ? <Spinner /> : null;
     if (user.role === "student") {

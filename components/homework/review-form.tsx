@@ -16,10 +16,17 @@ import { useDraftForm } from "@/hooks/use-draft-form";
 import { useFormSubmit } from "@/hooks/use-form-submit";
 import { useAppDispatch } from "@/hooks/use-store";
 import { draftKeys } from "@/lib/domain/draft-keys";
+import { type Failure, FailureError } from "@/lib/domain/failure";
 import { reviewDraftSchema, reviewFormSchema } from "@/lib/domain/forms/review-form";
 import { LIMITS } from "@/lib/domain/limits";
 import type { HomeworkResponse, SubmissionResponse } from "@/lib/generated/types.gen";
 import { reviewSubmission } from "@/lib/store/expert-thunks";
+
+const NEW_VERSION_FAILURE: Failure = {
+  kind: "transient",
+  code: "new_version",
+  message: "A new version came in while you were grading. Check it, then press again.",
+};
 
 interface ReviewFormProps {
   homework: HomeworkResponse;
@@ -33,10 +40,14 @@ export function ReviewForm({ homework, submission, onReviewed }: ReviewFormProps
     draftKey: draftKeys.forReview(homework.id),
     draftSchema: reviewDraftSchema,
     resolver: zodResolver(reviewFormSchema),
-    defaultValues: { feedback: "", markedImages: [] },
+    defaultValues: { submissionId: submission.id, feedback: "", markedImages: [] },
   });
   const { field: marks } = useController({ control: form.control, name: "markedImages" });
   const submit = useFormSubmit(form, async (values) => {
+    if (values.submissionId !== submission.id) {
+      form.setValue("submissionId", submission.id);
+      throw new FailureError(NEW_VERSION_FAILURE);
+    }
     // The draft may hold marks on pages that the student has since replaced.
     const markedImages = values.markedImages.filter(({ sourceMediaId = "" }) =>
       submission.imageIds.includes(sourceMediaId),

@@ -69,7 +69,7 @@ function StudentSearch({
         </View>
         <PagedList
           query={query}
-          subject="your students"
+          resourceName="your students"
           skeleton="rows"
           renderItem={(student) => (
             <Card onPress={() => onSelect(student)}>

@@ -15,10 +15,12 @@ export function SubmissionList({ homework }: { homework: HomeworkResponse }) {
   const isStudent = useCurrentUser().role === "student";
   const [newest, ...earlier] = homework.submissions;
   if (!newest) return null;
-  const owner = isStudent ? "Your" : `${getShortName(homework.studentName)}’s`;
-  const marker = isStudent ? `${getShortName(homework.expertName)}’s` : "your";
+  const studentPossessive = isStudent ? "Your" : `${getShortName(homework.studentName)}’s`;
+  const expertPossessive = isStudent ? `${getShortName(homework.expertName)}’s` : "your";
   const title =
-    newest.markedImages.length > 0 ? `${owner} work, with ${marker} marks` : `${owner} work`;
+    newest.markedImages.length > 0
+      ? `${studentPossessive} work, with ${expertPossessive} marks`
+      : `${studentPossessive} work`;
   return (
     <>
       <SubmissionSection title={title} submission={newest} />

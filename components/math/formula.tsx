@@ -1,16 +1,17 @@
 import { useEffect, useState } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { SvgXml } from "react-native-svg";
 
-import { Text } from "@/components/ui/text";
+import { MAX_FONT_SCALE, Text } from "@/components/ui/text";
 import { useTheme } from "@/hooks/use-theme";
 import type { TypesetFormula } from "@/lib/domain/typesetter";
 
 const POINTS_PER_EX = 8.5;
 
-/** Shows `tex` as typed until it is typeset, and for good if it is invalid or too large. */
+/** Shows `tex` as typed until it is typeset, and permanently if it is invalid or too large. */
 export function Formula({ tex }: { tex: string }) {
   const { colors } = useTheme();
+  const pointsPerEx = POINTS_PER_EX * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const [formula, setFormula] = useState<TypesetFormula | null>(null);
 
   useEffect(() => {
@@ -27,8 +28,8 @@ export function Formula({ tex }: { tex: string }) {
         <SvgXml
           xml={formula.svg}
           color={colors.foreground}
-          width={formula.widthEx * POINTS_PER_EX}
-          height={formula.heightEx * POINTS_PER_EX}
+          width={formula.widthEx * pointsPerEx}
+          height={formula.heightEx * pointsPerEx}
         />
       </View>
     </ScrollView>

@@ -6,10 +6,9 @@ import { Text } from "@/components/ui/text";
 import { useAction } from "@/hooks/use-action";
 import { useNow } from "@/hooks/use-now";
 import { useSuccessToast } from "@/hooks/use-success-toast";
+import { RESEND_DELAY_SECONDS } from "@/lib/domain/forms/sign-in-forms";
 import { formatTimer } from "@/lib/domain/time-format";
 import { api } from "@/lib/store/api/api";
-
-const RESEND_DELAY_SECONDS = 30;
 
 export function ResendButton({ email, onResent }: { email: string; onResent: () => void }) {
   const now = useNow(1000);

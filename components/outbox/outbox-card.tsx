@@ -34,7 +34,7 @@ export function OutboxCard({ item }: { item: OutboxItem }) {
           captionColor={failure ? "error" : undefined}
           leading={<SubjectTile subjectId={content.subjectId} />}
         />
-        <View className="flex-row items-center justify-between gap-2">
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
           <OutboxStatusPill item={item} />
           {files.length > 0 && (
             <IconCaption icon="attach" text={`${uploadedCount} of ${files.length} sent`} />

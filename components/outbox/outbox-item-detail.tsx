@@ -27,7 +27,11 @@ export function OutboxItemDetail({ item }: { item: OutboxItem }) {
           {content.title}
         </Text>
       )}
-      {content.text !== "" && <Text selectable>{content.text}</Text>}
+      {content.text !== "" && (
+        <Card>
+          <Text selectable>{content.text}</Text>
+        </Card>
+      )}
       {content.images.map((image) => (
         <AttachmentPreview key={image.clientId} image={image} />
       ))}

@@ -2,6 +2,7 @@ import { Pressable } from "react-native";
 
 import { QuestionBody } from "@/components/doubt-detail/question-body";
 import { Thumbnail } from "@/components/media/image";
+import { SolutionList } from "@/components/solutions/solution-list";
 import { SubjectTile } from "@/components/subjects/subject-tile";
 import { Card } from "@/components/ui/card";
 import { CardHeading } from "@/components/ui/card-heading";
@@ -10,7 +11,7 @@ import { useDisclosure } from "@/hooks/use-disclosure";
 import { formatCount, getShortName, joinDetails } from "@/lib/domain/text";
 import type { DoubtResponse } from "@/lib/generated/types.gen";
 
-/** The question, folded to one row until it is opened. */
+/** The question and any earlier solutions, folded to one row until opened. */
 export function QuestionSummary({ doubt }: { doubt: DoubtResponse }) {
   const { isOpen, toggle } = useDisclosure();
   const [thumbnailId] = doubt.imageIds;
@@ -39,7 +40,12 @@ export function QuestionSummary({ doubt }: { doubt: DoubtResponse }) {
           trailing={<Icon name={isOpen ? "chevron-up" : "chevron-down"} />}
         />
       </Pressable>
-      {isOpen && <QuestionBody doubt={doubt} />}
+      {isOpen && (
+        <>
+          <QuestionBody doubt={doubt} />
+          <SolutionList doubt={doubt} />
+        </>
+      )}
     </Card>
   );
 }

@@ -11,7 +11,7 @@ import { formatInterval } from "@/lib/domain/time-format";
 import type { BlockResponse, DoubtResponse } from "@/lib/generated/types.gen";
 
 /** The current solution, followed by those from before a reopen. */
-export function SolutionList({ ref, doubt }: { ref: Ref<View>; doubt: DoubtResponse }) {
+export function SolutionList({ ref, doubt }: { ref?: Ref<View>; doubt: DoubtResponse }) {
   if (!doubt.solution) return null;
   return (
     <View ref={ref} className="gap-stack">

@@ -10,7 +10,7 @@ import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useSubjects } from "@/hooks/use-subjects";
-import { matchesSearch } from "@/lib/domain/text";
+import { matchesSubjectSearch } from "@/lib/domain/subject-search";
 import { api } from "@/lib/store/api/api";
 
 interface SubjectSheetProps {
@@ -35,7 +35,8 @@ export function SubjectSheet({
   const [searchQuery, setSearchQuery] = useState("");
   const allIds = query.data?.items.map(({ id }) => id) ?? [];
   const subjects = useSubjects([...suggestedIds, ...allIds]).filter(
-    ({ name, boards }) => (!board || boards.includes(board)) && matchesSearch(name, searchQuery),
+    (subject) =>
+      (!board || subject.boards.includes(board)) && matchesSubjectSearch(subject, searchQuery),
   );
 
   return (
@@ -47,7 +48,7 @@ export function SubjectSheet({
         {role === "checkbox" && <Button label="Done" size="small" onPress={onClose} />}
       </View>
       <SearchField label="Search subjects" value={searchQuery} onChange={setSearchQuery} />
-      {!query.data && <QueryFallback query={query} subject="the subjects" skeleton="rows" />}
+      {!query.data && <QueryFallback query={query} resourceName="the subjects" skeleton="rows" />}
       {query.data && subjects.length === 0 && (
         <Text color="muted">No subject has that name. Try a shorter word.</Text>
       )}

@@ -48,7 +48,7 @@ export function BackHeader({ variant = "back", avatar, onBack, ...props }: BackH
           {avatar}
         </>
       }
-      titleVariant={avatar ? "heading" : "title"}
+      titleVariant={avatar ? "heading" : "header"}
       {...props}
     />
   );
@@ -65,11 +65,11 @@ export function ModalHeader({ onClose, ...props }: HeaderProps & { onClose: () =
 
 function CompactHeader({
   leading,
-  titleVariant = "title",
+  titleVariant = "header",
   title,
   caption,
   children,
-}: HeaderProps & { leading: ReactNode; titleVariant?: "title" | "heading" }) {
+}: HeaderProps & { leading: ReactNode; titleVariant?: "header" | "heading" }) {
   return (
     <View className="flex-row items-center gap-2 px-gutter py-2.5">
       {leading}

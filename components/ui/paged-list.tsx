@@ -25,7 +25,7 @@ interface PagedQuery<Item> extends QueryState<Pages<Item>> {
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
   /** Completes "We couldn’t load …". */
-  subject: string;
+  resourceName: string;
   skeleton?: SkeletonLayout;
   renderItem: (item: Item) => ReactElement;
   /** A title is shown wherever it differs from the previous item's. */
@@ -39,7 +39,7 @@ interface PagedListProps<Item> {
 /** A virtualised list with paging, pull to refresh, and loading, error and empty states. */
 export function PagedList<Item extends { id: string }>({
   query,
-  subject,
+  resourceName,
   skeleton = "cards",
   renderItem,
   getSectionTitle,
@@ -69,7 +69,11 @@ export function PagedList<Item extends { id: string }>({
   );
   const fallback = (
     <View className="grow px-gutter">
-      {data ? emptyState : <QueryFallback query={query} subject={subject} skeleton={skeleton} />}
+      {data ? (
+        emptyState
+      ) : (
+        <QueryFallback query={query} resourceName={resourceName} skeleton={skeleton} />
+      )}
     </View>
   );
   if (items.length === 0 && !header) {

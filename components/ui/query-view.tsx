@@ -16,7 +16,7 @@ export interface QueryState<Data> {
 interface QueryProps<Data> {
   query: QueryState<Data>;
   /** Completes "We couldn’t load …". */
-  subject: string;
+  resourceName: string;
   skeleton?: SkeletonLayout;
 }
 
@@ -39,14 +39,18 @@ export function getVisibleData<Data>({ currentData, error }: QueryState<Data>): 
   return isRefusal(error) ? undefined : currentData;
 }
 
-export function QueryFallback({ query, subject, skeleton = "detail" }: QueryProps<unknown>) {
+export function QueryFallback({ query, resourceName, skeleton = "detail" }: QueryProps<unknown>) {
   if (query.error === undefined) return <Skeleton layout={skeleton} />;
   const { kind, message } = toFailure(query.error);
   if (kind === "refusal") {
     return <StatusMessage icon="eye-off" title="Not available" message={message} />;
   }
   return (
-    <StatusMessage icon="cloud-offline" title={`We couldn’t load ${subject}`} message={message}>
+    <StatusMessage
+      icon="cloud-offline"
+      title={`We couldn’t load ${resourceName}`}
+      message={message}
+    >
       <Button
         label="Try again"
         icon="refresh"

@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Footer } from "@/components/ui/footer";
 import { ScrollToViewContext } from "@/hooks/use-scroll-target";
 
-/** Keeps the focused input clear of the footer, which rides on the keyboard. */
+/** Keeps the focused input clear of the footer, which moves up with the keyboard. */
 export const KEYBOARD_CLEARANCE = 130;
 const SCROLL_MARGIN = 6;
 

@@ -7,6 +7,7 @@ import type { ColorName } from "@/theme.config";
 const VARIANT_CLASSES = {
   display: "font-extrabold text-display",
   title: "font-extrabold text-title",
+  header: "font-extrabold text-header",
   heading: "font-bold text-heading",
   body: "font-regular text-body",
   label: "font-semibold text-label",
@@ -15,6 +16,10 @@ const VARIANT_CLASSES = {
   tab: "font-semibold text-tab",
   overline: "font-bold text-overline uppercase tracking-[0.6px]",
 };
+
+/** Screen titles and tab labels ignore the phone's text size, as in the system's own bars. */
+const FIXED_SIZE_VARIANTS = ["display", "header", "tab"];
+export const MAX_FONT_SCALE = 1.6;
 
 export interface TextProps extends Omit<NativeTextProps, "style"> {
   variant?: keyof typeof VARIANT_CLASSES;
@@ -27,7 +32,7 @@ export function Text({ variant = "body", color, className, ...props }: TextProps
   const defaultColor = variant === "caption" || variant === "overline" ? "muted" : "foreground";
   return (
     <NativeText
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={FIXED_SIZE_VARIANTS.includes(variant) ? 1 : MAX_FONT_SCALE}
       className={mergeClasses(VARIANT_CLASSES[variant], className)}
       style={{ color: colors[color ?? defaultColor] }}
       {...props}

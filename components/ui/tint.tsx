@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useTheme } from "@/hooks/use-theme";
 import type { ColorName } from "@/theme.config";
 
-/** Fills its parent with a faint wash of `color`. */
+/** Fills its parent with `color` at low opacity. */
 export function Tint({ color }: { color: ColorName }) {
   const { colors } = useTheme();
   return (

@@ -3,7 +3,7 @@ import { expect } from "@playwright/test";
 import * as api from "@/e2e/support/api";
 import { test } from "@/e2e/support/fixtures";
 import { readImageSize } from "@/e2e/support/pixels";
-import { fillDoubt } from "@/e2e/support/steps";
+import { fillDoubt, openChat } from "@/e2e/support/steps";
 
 test("a claim and a solution appear live on the student's open doubt", async ({
   openPhone,
@@ -160,4 +160,16 @@ test("a cancelled doubt moves to its own filter", async ({ openPhone, pair }) =>
   await phone.pressButton("Back");
   await phone.selectOption("Cancelled 1");
   await expect(phone.getCard(title)).toBeVisible();
+});
+
+test("an open chat turns read-only 7 days after the solve", async ({ openPhone, pair }) => {
+  const { id, title } = await api.createSolvedDoubt(pair);
+  const phone = await openPhone(pair.student);
+  await openChat(phone, title);
+  await phone.getInput("Message").fill("One more thing");
+  api.executeSql("UPDATE doubts SET solved_at = datetime('now', '-7 days') WHERE id = ?", id);
+
+  await phone.pressButton("Send");
+
+  await expect(phone.getText(/This chat closed 7 days after/)).toBeVisible();
 });

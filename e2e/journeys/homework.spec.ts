@@ -3,6 +3,7 @@ import { expect } from "@playwright/test";
 import * as api from "@/e2e/support/api";
 import { test } from "@/e2e/support/fixtures";
 import { readImageColor } from "@/e2e/support/pixels";
+import { openReview } from "@/e2e/support/steps";
 import { inkColors } from "@/theme.config";
 
 test("a deadline of 23:59 in India shows as 22:29 in Dubai", async ({ openPhone, pair }) => {
@@ -28,9 +29,7 @@ test("the student sees the expert's marks on the page", async ({ openPhone, pair
   const { id, title } = await api.createHomework(pair);
   await api.createSubmission(pair.student, id, { imageIds: [await api.uploadPhoto(pair.student)] });
   const expert = await openPhone(pair.expert);
-  await expert.openTab("Homework");
-  await expert.openCard(title);
-  await expert.pressButton("Review");
+  await openReview(expert, title);
   await expert.pressButton("Mark up");
   await expert.selectOption("Thick");
   await expert.dragAcross(expert.getGraphic("Drawing page"), [0.2, 0.2], [0.6, 0.2]);
@@ -58,4 +57,18 @@ test("an extension turns late homework back to pending", async ({ openPhone, pai
   await phone.pressButton("Save deadline");
 
   await expect(phone.getText("Pending")).toBeVisible();
+});
+
+test("a missing grade is scrolled into view below five pages", async ({ openPhone, pair }) => {
+  const { id, title } = await api.createHomework(pair);
+  const imageIds = await Promise.all(
+    Array.from({ length: 5 }, () => api.uploadPhoto(pair.student)),
+  );
+  await api.createSubmission(pair.student, id, { imageIds });
+  const phone = await openPhone(pair.expert);
+  await openReview(phone, title);
+
+  await phone.pressButton("Mark reviewed");
+
+  await expect(phone.getText("Pick a grade from 0 to 10.")).toBeInViewport();
 });

@@ -43,3 +43,9 @@ export async function sendMessage(phone: Phone, text: string): Promise<void> {
   await phone.getInput("Message").fill(text);
   await phone.pressButton("Send");
 }
+
+export async function openReview(phone: Phone, homeworkTitle: string): Promise<void> {
+  await phone.openTab("Homework");
+  await phone.openCard(homeworkTitle);
+  await phone.pressButton("Review");
+}

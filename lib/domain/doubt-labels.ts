@@ -31,7 +31,7 @@ export function describeProgress(doubt: DoubtSummary): string {
     case "assigned":
       return `${expertName} is on it`;
     case "solved":
-      return `by ${doubt.expertName ?? ""}`;
+      return `by ${expertName}`;
     case "cancelled":
       return "";
   }

@@ -37,8 +37,3 @@ export function formatOrdinal(value: number): string {
 export function joinDetails(...details: (string | false | null | undefined)[]): string {
   return details.filter(Boolean).join(" · ");
 }
-
-export function matchesSearch(text: string, searchQuery: string): boolean {
-  const words = searchQuery.toLowerCase().split(/\s+/);
-  return words.every((word) => text.toLowerCase().includes(word));
-}

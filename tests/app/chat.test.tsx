@@ -50,7 +50,7 @@ describe("order", () => {
     expect(listStoredMessages()).toEqual(["photo", "see line 2"]);
   });
 
-  it("sends the text after a photo has failed for good", async () => {
+  it("sends the text after a photo has exhausted its retries", async () => {
     device.server.injectFault("POST /media", "unreachable");
     await sendPhoto();
     await sendText("see line 2");

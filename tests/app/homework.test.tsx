@@ -144,6 +144,32 @@ describe("Review", () => {
     expect(screen.getByText("Pick a grade from 0 to 10.")).toBeOnTheScreen();
   });
 
+  it.each([
+    { pressCount: 1, expectedReviewCount: 0 },
+    { pressCount: 2, expectedReviewCount: 1 },
+  ])(
+    "sends $expectedReviewCount reviews for $pressCount presses after a new version arrives",
+    async ({ pressCount, expectedReviewCount }) => {
+      await pressControls("Grade 3");
+      device.server.responses["GET /homework/homework"] = buildSubmittedHomework({
+        submissions: [buildSubmission({ id: "newer" })],
+      });
+      device.server.responses["POST /submissions/newer/review"] = buildSubmission();
+      device.socketServer.emitEvent({
+        type: "resource_changed",
+        resource: "homework",
+        id: "homework",
+      });
+      await advanceTime();
+
+      for (let count = 0; count < pressCount; count++) await pressControls("Mark reviewed");
+
+      expect(device.server.listBodies("POST /submissions/newer/review")).toHaveLength(
+        expectedReviewCount,
+      );
+    },
+  );
+
   it("moves on to the next work with an empty grade", async () => {
     await pressControls("Grade 0", "Mark reviewed");
 

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { STUDENT } from "@/tests/support/builders";
-import { pressControls, renderApp, typeText } from "@/tests/support/render-app";
+import { advanceTime, pressControls, renderApp, typeText } from "@/tests/support/render-app";
 import { TestDevice } from "@/tests/support/test-device";
 
 let device: TestDevice;
@@ -54,6 +54,23 @@ it("shows a wrong code's refusal beside the field", async () => {
 
   expect(screen.getByText("4 tries left.")).toBeOnTheScreen();
 });
+
+it.each([
+  { delayMs: 0, expectedRequestCount: 1 },
+  { delayMs: 30_000, expectedRequestCount: 2 },
+])(
+  "makes $expectedRequestCount code requests when the user goes back and resends after $delayMs ms",
+  async ({ delayMs, expectedRequestCount }) => {
+    await requestCode();
+    await pressControls("Back");
+    await advanceTime(delayMs);
+
+    await pressControls("Send code");
+
+    expect(screen.getByLabelText("Code")).toBeOnTheScreen();
+    expect(device.server.listBodies("POST /auth/code")).toHaveLength(expectedRequestCount);
+  },
+);
 
 it("has no Google button without a client id", () => {
   expect(screen.queryByText("Continue with Google")).toBeNull();

@@ -20,7 +20,7 @@ export function AnalyticsScreen() {
 
   return (
     <Screen header={<TabHeader title="Analytics" caption={`Last ${WEEK_COUNT} weeks`} />}>
-      <QueryView query={query} subject="your analytics" skeleton="chart">
+      <QueryView query={query} resourceName="your analytics" skeleton="chart">
         {(analytics) => (
           <ScrollBody>
             <StatGrid analytics={analytics} />

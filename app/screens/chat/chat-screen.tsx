@@ -25,7 +25,7 @@ export function ChatScreen({ route }: ScreenProps<"Chat">) {
   const loadedChat = getVisibleData(query);
   return (
     <Screen header={loadedChat ? <ChatHeader chat={loadedChat} /> : <BackHeader title="Chat" />}>
-      <QueryView query={query} subject="this chat" skeleton="chat">
+      <QueryView query={query} resourceName="this chat" skeleton="chat">
         {(chat) => (
           // The open keyboard covers the footer's bottom inset. `automaticOffset` stays off:
           // it can measure a pushed screen before Android has attached it.

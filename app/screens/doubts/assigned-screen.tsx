@@ -34,7 +34,7 @@ export function AssignedScreen() {
     >
       <PagedList
         query={query}
-        subject="your doubts"
+        resourceName="your doubts"
         selectItems={status === "assigned" ? sortByTimeLeft : undefined}
         renderItem={(doubt) => <ExpertDoubtCard doubt={doubt} />}
         header={<SegmentedControl options={SEGMENTS} value={status} onChange={setStatus} />}

@@ -60,7 +60,7 @@ export function ComposeSolutionScreen({ navigation, route }: ScreenProps<"Compos
         </BackHeader>
       }
     >
-      <QueryView query={query} subject="this doubt">
+      <QueryView query={query} resourceName="this doubt">
         {(doubt) => (
           <ScrollBody
             footer={

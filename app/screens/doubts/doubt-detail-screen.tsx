@@ -21,6 +21,9 @@ import { formatClassAndBoard } from "@/lib/domain/doubt-labels";
 import type { DoubtResponse } from "@/lib/generated/types.gen";
 import { api } from "@/lib/store/api/api";
 
+/** A longer question pushes the solution off the screen. */
+const LONG_QUESTION_LENGTH = 300;
+
 export function DoubtDetailScreen({ route }: ScreenProps<"DoubtDetail">) {
   const { doubtId } = route.params;
   const query = api.useGetDoubtQuery({ doubtId });
@@ -39,7 +42,7 @@ export function DoubtDetailScreen({ route }: ScreenProps<"DoubtDetail">) {
         </BackHeader>
       }
     >
-      <QueryView query={query} subject="this doubt">
+      <QueryView query={query} resourceName="this doubt">
         {(doubt) => (
           <ScrollBody
             key={doubt.id}
@@ -55,11 +58,12 @@ export function DoubtDetailScreen({ route }: ScreenProps<"DoubtDetail">) {
 
 function DoubtContent({ doubt }: { doubt: DoubtResponse }) {
   const [solutionRef, scrollToSolution] = useScrollTarget();
+  const isQuestionLong = doubt.images.length > 0 || doubt.text.length > LONG_QUESTION_LENGTH;
   return (
     <>
       {doubt.status !== "cancelled" && <StageTracker doubt={doubt} />}
       <StatusNotice doubt={doubt} />
-      {doubt.status === "solved" && (
+      {doubt.status === "solved" && isQuestionLong && (
         <Button
           label="Go to the solution"
           icon="arrow-down"

@@ -46,7 +46,7 @@ export function HomeScreen() {
     >
       <PagedList
         query={query}
-        subject="your doubts"
+        resourceName="your doubts"
         renderItem={(doubt) => <StudentDoubtCard doubt={doubt} />}
         getSectionTitle={(doubt) => DOUBT_STATUS_LABELS[doubt.status]}
         header={

@@ -28,7 +28,7 @@ export function QueueScreen() {
     >
       <PagedList
         query={query}
-        subject="the queue"
+        resourceName="the queue"
         renderItem={(doubt) => <QueueCard doubt={doubt} />}
         header={
           <>

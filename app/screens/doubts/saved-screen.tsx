@@ -25,7 +25,7 @@ export function SavedScreen() {
     <Screen header={<TabHeader title="Saved" caption="Ready to read offline" hasSearch />}>
       <PagedList
         query={query}
-        subject="your saved solutions"
+        resourceName="your saved solutions"
         selectItems={(doubts) =>
           doubts.filter((doubt) => !subjectId || doubt.subjectId === subjectId)
         }

@@ -30,7 +30,7 @@ export function SearchScreen() {
       </View>
       <PagedList
         query={query}
-        subject="the results"
+        resourceName="the results"
         renderItem={(doubt) => <DoubtCard doubt={doubt} />}
         emptyState={
           <StatusMessage

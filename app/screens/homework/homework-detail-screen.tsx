@@ -37,7 +37,7 @@ export function HomeworkDetailScreen({ route }: ScreenProps<"HomeworkDetail">) {
         )
       }
     >
-      <QueryView query={query} subject="this homework">
+      <QueryView query={query} resourceName="this homework">
         {(homework) => (
           <ScrollBody
             footer={homework.allowedActions.length > 0 && <HomeworkFooter homework={homework} />}

@@ -40,7 +40,7 @@ export function HomeworkListScreen() {
   const [filter, setFilter] = useState(ALL);
   const query = api.useListHomeworkPagesInfiniteQuery(filter.query);
   const openCount = api.useGetCountsQuery().data?.openHomework;
-  const firstStep = isStudent
+  const emptyMessage = isStudent
     ? "An expert who solved your doubt can set you practice. It will show up here."
     : "You can set practice for any student whose doubt you have solved.";
 
@@ -55,7 +55,7 @@ export function HomeworkListScreen() {
     >
       <PagedList
         query={query}
-        subject="your homework"
+        resourceName="your homework"
         renderItem={(homework) => <HomeworkCard homework={homework} />}
         getSectionTitle={({ dueAt }) => (new Date(dueAt) < now ? "Past" : "Upcoming")}
         header={
@@ -82,7 +82,7 @@ export function HomeworkListScreen() {
         }
         emptyState={
           filter === ALL ? (
-            <StatusMessage icon="document-text" title="No homework yet" message={firstStep} />
+            <StatusMessage icon="document-text" title="No homework yet" message={emptyMessage} />
           ) : (
             <StatusMessage icon="funnel" title="Nothing here" message="Pick All to see the rest." />
           )

@@ -43,7 +43,7 @@ export function ReviewSubmissionScreen({ navigation, route }: ScreenProps<"Revie
         </BackHeader>
       }
     >
-      <QueryView query={query} subject="this work">
+      <QueryView query={query} resourceName="this work">
         {(homework) =>
           submission && (
             <ReviewForm

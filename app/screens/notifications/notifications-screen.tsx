@@ -41,7 +41,7 @@ export function NotificationsScreen() {
     >
       <PagedList
         query={query}
-        subject="your notifications"
+        resourceName="your notifications"
         skeleton="rows"
         header={!isOnline && unreadCount > 0 && <OfflineHint action="mark these as read" />}
         renderItem={(notification) => <NotificationCard notification={notification} />}

@@ -1,5 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useIsFocused } from "@react-navigation/native";
+import { differenceInSeconds } from "date-fns/differenceInSeconds";
 import { StatusBar } from "expo-status-bar";
 import { useForm } from "react-hook-form";
 import { useWindowDimensions, View } from "react-native";
@@ -15,7 +16,7 @@ import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { useFormSubmit } from "@/hooks/use-form-submit";
 import { useServices } from "@/hooks/use-services";
-import { emailFormSchema } from "@/lib/domain/forms/sign-in-forms";
+import { emailFormSchema, RESEND_DELAY_SECONDS } from "@/lib/domain/forms/sign-in-forms";
 import { joinDetails } from "@/lib/domain/text";
 import { zBoard } from "@/lib/generated/zod.gen";
 import { api } from "@/lib/store/api/api";
@@ -27,10 +28,15 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const isFocused = useIsFocused();
-  const [requestCode] = api.useRequestCodeMutation();
+  const [requestCode, lastRequest] = api.useRequestCodeMutation();
   const form = useForm({ defaultValues: { email: "" }, resolver: zodResolver(emailFormSchema) });
   const submit = useFormSubmit(form, async ({ email }) => {
-    await requestCode({ codeRequest: { email } }).unwrap();
+    // The server would refuse a second request, and the code that it just sent is still valid.
+    const hasRecentCode =
+      lastRequest.isSuccess &&
+      lastRequest.originalArgs?.codeRequest.email === email &&
+      differenceInSeconds(new Date(), lastRequest.fulfilledTimeStamp) < RESEND_DELAY_SECONDS;
+    if (!hasRecentCode) await requestCode({ codeRequest: { email } }).unwrap();
     navigation.navigate("VerifyCode", { email });
   });
 

@@ -18,7 +18,7 @@ export function BlockedPeopleScreen() {
     <Screen header={<BackHeader title="Blocked people" />}>
       <PagedList
         query={query}
-        subject="this list"
+        resourceName="this list"
         skeleton="rows"
         renderItem={(user) => <BlockedUserCard key={user.id} user={user} />}
         emptyState={

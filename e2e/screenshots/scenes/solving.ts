@@ -5,7 +5,7 @@ import type { Phone } from "@/e2e/support/phone";
 const drawStroke = (phone: Phone) =>
   phone.dragAcross(phone.getGraphic("Drawing page"), [0.3, 0.3], [0.55, 0.75]);
 
-const COMPOSE = [openTab("Assigned"), "Solve"];
+const COMPOSE = [openTab("Assigned"), (phone: Phone) => phone.getButton("Solve").last().click()];
 const CANVAS = [
   ...COMPOSE,
   "Add drawing",

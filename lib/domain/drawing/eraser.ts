@@ -7,9 +7,11 @@ type Segment = [start: Point, end: Point];
 export function eraseStrokes(strokes: Stroke[], eraser: Stroke): Stroke[] {
   const eraserSegments = listSegments(eraser);
   return strokes.filter((stroke) => {
-    const reach = (stroke.width + eraser.width) / 2;
+    const hitDistance = (stroke.width + eraser.width) / 2;
     return !listSegments(stroke).some((segment) =>
-      eraserSegments.some((eraserSegment) => areSegmentsWithin(segment, eraserSegment, reach)),
+      eraserSegments.some((eraserSegment) =>
+        areSegmentsWithin(segment, eraserSegment, hitDistance),
+      ),
     );
   });
 }

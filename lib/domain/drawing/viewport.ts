@@ -27,10 +27,10 @@ export function zoomViewport(
   frame: Size,
 ): Viewport {
   const zoom = clamp(viewport.zoom * factor, 1, MAX_ZOOM);
-  const growth = zoom / viewport.zoom - 1;
+  const zoomChange = zoom / viewport.zoom - 1;
   return panViewport(
     { ...viewport, zoom },
-    [(viewport.x - focalX) * growth, (viewport.y - focalY) * growth],
+    [(viewport.x - focalX) * zoomChange, (viewport.y - focalY) * zoomChange],
     frame,
   );
 }

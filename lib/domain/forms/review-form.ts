@@ -5,6 +5,8 @@ import { LIMITS } from "@/lib/domain/limits";
 import { localImageSchema } from "@/lib/domain/local-media";
 
 export const reviewDraftSchema = z.object({
+  /** The version that was on screen when the review was started. */
+  submissionId: z.string().optional(),
   grade: z.number().optional(),
   feedback: z.string(),
   markedImages: z.array(localImageSchema),

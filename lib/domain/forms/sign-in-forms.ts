@@ -1,6 +1,7 @@
 import * as z from "zod";
 
 export const CODE_LENGTH = 6;
+export const RESEND_DELAY_SECONDS = 30;
 
 const DEVANAGARI_DIGITS = "०१२३४५६७८९";
 

@@ -1,6 +1,7 @@
 import { getBackoffDelayMs, MAX_RETRY_COUNT } from "@/lib/domain/backoff";
 import { type Failure, FailureError, toFailure } from "@/lib/domain/failure";
 import type { PendingMessage } from "@/lib/domain/pending-message";
+import { api } from "@/lib/store/api/api";
 import {
   messageDiscarded,
   messageFailed,
@@ -46,6 +47,7 @@ async function sendWithRetries(message: PendingMessage, listener: Listener): Pro
 
 function reportFailure({ clientId, chatId }: PendingMessage, failure: Failure): AppThunk {
   return (dispatch, getState) => {
+    if (failure.code === "chat_closed") dispatch(api.util.invalidateTags(["chat"]));
     // No screen can show a message of a chat that the user has lost.
     const isChatLost = failure.code === "chat_not_found";
     dispatch(

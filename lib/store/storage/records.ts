@@ -6,7 +6,7 @@ import { parseJson } from "@/lib/domain/json";
 
 const FORMAT_VERSION = 1;
 
-/** Each record has its own key, so that an unreadable one costs no other. */
+/** Each record has its own key, so that an unreadable one affects no other. */
 export function buildRecordKey(userId: string, collection: string, id: string): string {
   return `${userId}/${collection}/${id}`;
 }

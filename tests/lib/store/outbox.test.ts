@@ -167,7 +167,7 @@ describe("files", () => {
   });
 });
 
-it("does not let the user edit a failed item that arrived after all", async () => {
+it("does not let the user edit a failed item that the server already has", async () => {
   device.server.injectFault(CREATE_ROUTE, "lost_response");
   await enqueueDoubt();
   await runAllRetries();
