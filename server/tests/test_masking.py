@@ -19,6 +19,8 @@ PHONE_NUMBERS = [
     "९८४५० १२७६३",
     "９８４５０１２７６３",
     "98450\u200b12763",
+    "98450\r\n12763",
+    "+91\u00a098450\u201112763",
     "".join(f"{digit}\ufe0f\u20e3" for digit in "9845012763"),
     "https://wa.me/919845012763?text=hi",
     "chat.whatsapp.com/AbCdEf123",
@@ -32,12 +34,16 @@ PHONE_NUMBERS = [
     "ninety eight forty five twelve seventy sixty-three",
     "nau aath chaar paanch shunya ek do saat chhe teen",
     "नौ आठ चार पाँच शून्य एक दो सात छह तीन",
+    "नौ आठ चार पाँच शून्\u200dय एक दो सात छह तीन",
+    "नाइन एट फ\u093cोर \u095eाइव ज\u093cीरो वन टू सेवन सिक्स थ्री",
+    "nine  eight  double  four  five  one  two  seven  six  three",
 ]
 EMAIL_ADDRESSES = [
     "Riya.K+maths@school.example",
     "9845012763@example.com",
     "riya @ gmail . com",
     "riya@gmail",
+    "ri\u200bya@exam\u00adple.org",
     "riya@gmail,com",
     "riya dot k at gmail dot com",
     "riya 2010 at the rate yahoo dot co dot in",
@@ -107,6 +113,11 @@ def test_ambiguous_number_requires_contact_term(number):
     assert mask_contact_details(f"call me on {number}") == f"call me on {MASK}"
 
 
+@pytest.mark.parametrize("label", ["MY  NUMBER", "my\u00a0number", "मेरा नम्\u200dबर", "\u095eोन"])
+def test_contact_term_is_recognized_in_any_keyboard_form(label):
+    assert mask_contact_details(f"{label} 2345 6781") == f"{label} {MASK}"
+
+
 @pytest.mark.parametrize(
     "text",
     [
@@ -135,6 +146,7 @@ def test_ambiguous_number_requires_contact_term(number):
         "71234 82345 93456 64567",
         "Is 9845012763 divisible by 3?",
         "९८४५०१२७६३ को शब्दों में लिखो",
+        "९८४५०१२७६३ को शब्\u200dदों में लिखो",
         "median of 7 3 9 1 4 4 8 2 6 5",
         "nine eight seven six five four three two one zero",
         "sixty seventy eighty ninety ninety five",
@@ -162,6 +174,12 @@ def test_mask_finds_contact_after_repetitive_text(fragment):
     prefix = fragment * 500
 
     assert mask_contact_details(f"{prefix} call 9845012763") == f"{prefix} call {MASK}"
+
+
+def test_mask_finds_labelled_number_at_the_start_of_a_long_list():
+    suffix = " 1" * 20
+
+    assert mask_contact_details(f"call 9 8 4 5 0 1 2 7 6 3{suffix}") == f"call {MASK}{suffix}"
 
 
 @pytest.mark.parametrize(

@@ -25,5 +25,6 @@ def has_contact_details(text: str) -> bool:
 
 
 def _find_contact_spans(text: str) -> list[Span]:
-    normalized_text = normalize_text(text)
-    return [*find_email_addresses(normalized_text), *find_phone_numbers(normalized_text)]
+    normalized_text, source_indexes = normalize_text(text)
+    spans = [*find_email_addresses(normalized_text), *find_phone_numbers(normalized_text)]
+    return [(source_indexes[start], source_indexes[end]) for start, end in spans]

@@ -15,7 +15,7 @@ _NUMBER_NOUN = build_word_pattern("number numbr num no nmbr nmber nambar नं�
 _PHONE_TERM = build_word_pattern(r"""
     call? kall phone fone? ph phn mob mobile contact tel telephone landline dial sim sms msg
     message wh?a?ts?\s?a?pp? wa wp telegram paytm gpay phonepe jio airtel
-    (?:text|ping|ring|reach|dm)\sme baat\skar[a-z]* कॉल फ\u093c?ोन मोबाइल संपर्क मैसेज सिम
+    (?:text|ping|ring|reach|dm)\sme baat\skar[a-z]* कॉल फोन मोबाइल संपर्क मैसेज सिम
     व्हाट्स\S{2,3} वॉट्स\S{2,3} बात\sकर\S{0,3}
 """)
 _CONTACT_TERM = (

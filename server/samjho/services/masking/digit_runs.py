@@ -7,7 +7,7 @@ from typing import NamedTuple
 from samjho.services.masking.text import LETTER, WORD_END, WORD_START
 
 _WORDS_BY_DIGITS = {
-    "0": "zero oh o jeero shunya shoonya sunya sifar शून्य जीरो ज़ीरो",
+    "0": "zero oh o jeero shunya shoonya sunya sifar शून्य जीरो",
     "1": "one ek एक वन",
     "2": "two do दो टू",
     "3": "three teen tin तीन थ्री",

@@ -6,7 +6,7 @@ from collections.abc import Iterator
 from samjho.services.masking.context import Context, classify_context
 from samjho.services.masking.digit_runs import DigitGroup, find_digit_runs
 from samjho.services.masking.phone_formats import Candidate, get_required_context
-from samjho.services.masking.text import KEYCAP_PLACEHOLDER, Span
+from samjho.services.masking.text import Span
 
 _MIN_DIGIT_COUNT = 8
 _MAX_DIGIT_COUNT = 14
@@ -18,6 +18,10 @@ _WHATSAPP_LINK_PATTERN = re.compile(
 )
 # A plus sign after an operand is an addition, unless it is spaced like a prefix: "class 9 +91".
 _PLUS_PREFIX_PATTERN = re.compile(r"(?<![0-9)])(?<!\b[a-z])(?:\+|(?<![0-9)] )(?<!\b[a-z] )\+ )\Z")
+# Every candidate that starts at the second item of such a list is a sublist, which is never masked.
+_LONG_LIST_PATTERN = re.compile(
+    rf"[0-9][0-9]?([^\w+]{{1,3}})(?:[0-9][0-9]?\1){{{_MAX_DIGIT_COUNT}}}"
+)
 
 
 def find_phone_numbers(text: str) -> Iterator[Span]:
@@ -27,7 +31,10 @@ def find_phone_numbers(text: str) -> Iterator[Span]:
     for run in find_digit_runs(text):
         masked_end = 0
         for index, group in enumerate(run):
-            if group.start >= masked_end and (span := _match_phone_number(text, run, index)):
+            is_inside_list = index > 0 and _LONG_LIST_PATTERN.match(text, run[index - 1].start)
+            if group.start < masked_end or is_inside_list:
+                continue
+            if span := _match_phone_number(text, run, index):
                 masked_end = span[1]
                 yield span
 
@@ -68,6 +75,4 @@ def _get_span(text: str, candidate: Candidate) -> Span:
         start = text.rindex("+", 0, start)
     if text.endswith("(", 0, start) and ")" in text[start:end]:
         start -= 1
-    while text.startswith(KEYCAP_PLACEHOLDER, end):
-        end += 1
     return start, end

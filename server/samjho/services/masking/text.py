@@ -10,18 +10,24 @@ LETTER = r"[a-z\u0900-\u0963]"
 WORD_START = f"(?<!{LETTER})"
 WORD_END = f"(?!{LETTER})"
 
-# Replaces the marks that make a digit an emoji. It is whitespace, and nobody types it.
-KEYCAP_PLACEHOLDER = "\f"
-
-_NUKTA = "\N{DEVANAGARI SIGN NUKTA}"
-_KEYCAP_MARKS = "\N{VARIATION SELECTOR-16}\N{COMBINING ENCLOSING KEYCAP}"
+# The nukta is optional in Hindi spelling. The other two make a digit an emoji.
+_IGNORED_MARKS = "\N{DEVANAGARI SIGN NUKTA}\N{VARIATION SELECTOR-16}\N{COMBINING ENCLOSING KEYCAP}"
 
 
-def normalize_text(text: str) -> str:
-    """Return `text` in lower case with ASCII digits and punctuation, at unchanged indexes."""
-    if text.isascii():
-        return text.lower()
-    return "".join(map(_normalize_character, text))
+def normalize_text(text: str) -> tuple[str, list[int]]:
+    """Return the form of `text` that the rules match, and the index in `text` of each character.
+
+    That form has lower case, ASCII digits and punctuation, single spaces and no zero-width
+    characters. The indexes end with `len(text)`, so that they map the end of a span too.
+    """
+    characters: list[str] = []
+    source_indexes: list[int] = []
+    for index, character in enumerate(map(_normalize_character, text)):
+        is_repeated_space = character == " " and characters[-1:] == [" "]
+        if character and not is_repeated_space:
+            characters.append(character)
+            source_indexes.append(index)
+    return "".join(characters), [*source_indexes, len(text)]
 
 
 def build_word_pattern(alternatives: str) -> str:
@@ -31,18 +37,17 @@ def build_word_pattern(alternatives: str) -> str:
 
 @lru_cache(maxsize=4096)
 def _normalize_character(character: str) -> str:
+    """Return one character, or an empty string if the rules ignore `character`."""
     # An exponent or an index is not a digit of the number before it.
     if unicodedata.decomposition(character).startswith(("<super>", "<sub>")):
         return character
     if character.isdigit():
         return str(unicodedata.digit(character))
-    if character in _KEYCAP_MARKS:
-        return KEYCAP_PLACEHOLDER
     # Category Cf holds the zero-width characters, and Pd the dashes.
     category = unicodedata.category(character)
     if category == "Cf":
-        return " "
+        return ""
     if category == "Pd":
         return "-"
-    normalized = unicodedata.normalize("NFKC", character).lower().removesuffix(_NUKTA)
-    return normalized if len(normalized) == 1 else character
+    normalized = unicodedata.normalize("NFKC", character).lower().rstrip(_IGNORED_MARKS)
+    return normalized if len(normalized) <= 1 else character
