@@ -1,3 +1,4 @@
+import asyncio
 import logging
 from dataclasses import dataclass
 from email.message import EmailMessage
@@ -40,16 +41,17 @@ class SmtpMailer:
         settings = self._settings
         password = settings.smtp_password
         try:
-            await aiosmtplib.send(
-                self._build_message(email),
-                hostname=settings.smtp_host,
-                port=settings.smtp_port,
-                username=settings.smtp_username,
-                password=password.get_secret_value() if password else None,
-                use_tls=settings.smtp_security == "tls",
-                start_tls=settings.smtp_security == "starttls",
-                timeout=SMTP_TIMEOUT_SECONDS,
-            )
+            # The `timeout` parameter of aiosmtplib applies to each command, not to the delivery.
+            async with asyncio.timeout(SMTP_TIMEOUT_SECONDS):
+                await aiosmtplib.send(
+                    self._build_message(email),
+                    hostname=settings.smtp_host,
+                    port=settings.smtp_port,
+                    username=settings.smtp_username,
+                    password=password.get_secret_value() if password else None,
+                    use_tls=settings.smtp_security == "tls",
+                    start_tls=settings.smtp_security == "starttls",
+                )
         except (aiosmtplib.SMTPException, OSError) as error:
             logger.error(
                 "SMTP delivery via %s failed: %s", settings.smtp_host, type(error).__name__

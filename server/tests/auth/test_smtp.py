@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 from fastapi.testclient import TestClient
 
@@ -26,3 +28,16 @@ def test_starttls_never_falls_back_to_plaintext(client, inbox):
     response = client.post("/auth/code", json={"email": EMAIL})
 
     assert (response.status_code, inbox.list_recipients()) == (503, [])
+
+
+def test_timeout_covers_the_whole_delivery(client, settings, inbox, monkeypatch):
+    async def accept_slowly(_server, _session, envelope, *_arguments):
+        await asyncio.sleep(0.3)
+        envelope.rcpt_tos.append(EMAIL)
+        return "250 OK"
+
+    settings.smtp_security = "none"
+    inbox.handle_RCPT = inbox.handle_DATA = accept_slowly
+    monkeypatch.setattr("samjho.core.mailer.SMTP_TIMEOUT_SECONDS", 0.5)
+
+    assert client.post("/auth/code", json={"email": EMAIL}).status_code == 503
