@@ -58,3 +58,10 @@ def test_console_approval_allows_claims_at_once(factory, student):
     factory.set_status(expert, "approved")
 
     assert factory.create_assigned_doubt(student, expert)["expertId"] == expert.id
+
+
+def test_repeated_claim_is_refused_once_the_doubt_is_cancelled(factory, student, expert):
+    doubt = factory.create_assigned_doubt(student, expert)
+    student.delete("/me")
+
+    assert read_refusal(expert.post(f"/doubts/{doubt['id']}/claim")) == (409, "doubt_cancelled")
