@@ -4,6 +4,7 @@ from typing import Annotated
 from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, Field
 
+from samjho.core.text import remove_invisible_characters
 from samjho.schemas.base import ApiModel
 from samjho.schemas.users import UserResponse
 
@@ -18,6 +19,7 @@ def normalize_code(code: str) -> str:
 
 
 def normalize_email(address: str) -> str:
+    address = remove_invisible_characters(address).strip()
     try:
         return validate_email(address, check_deliverability=False).normalized.lower()
     except EmailNotValidError as error:

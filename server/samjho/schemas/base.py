@@ -1,8 +1,17 @@
 from datetime import UTC, datetime
 from typing import Annotated, Generic, TypeVar
 
-from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, StringConstraints
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    StringConstraints,
+)
 from pydantic.alias_generators import to_camel
+
+from samjho.core.text import is_blank
 
 T = TypeVar("T")
 
@@ -10,6 +19,14 @@ MAX_SEARCH_QUERY_LENGTH = 200
 SUPPORTED_YEARS = range(2000, 2200)
 
 Id = Annotated[str, StringConstraints(min_length=1, max_length=128)]
+
+
+def clear_blank_text(value: object) -> object:
+    """Return an empty string for text that displays nothing, and any other `value` unchanged."""
+    return "" if isinstance(value, str) and is_blank(value) else value
+
+
+UserText = Annotated[str, BeforeValidator(clear_blank_text)]
 
 
 def require_supported_year(value: datetime) -> datetime:

@@ -5,7 +5,7 @@ from pydantic import Field
 
 from samjho.models.doubts import MAX_RATING, DoubtEventType, DoubtStatus
 from samjho.models.subjects import Board
-from samjho.schemas.base import MAX_SEARCH_QUERY_LENGTH, ApiModel, Id, Page
+from samjho.schemas.base import MAX_SEARCH_QUERY_LENGTH, ApiModel, Id, Page, UserText
 from samjho.schemas.media import MAX_VOICE_SECONDS, ImageIds, ImageResponse
 from samjho.schemas.solutions import SolutionResponse
 
@@ -26,8 +26,8 @@ class DoubtAction(StrEnum):
 class DoubtRequest(ApiModel):
     client_id: Id
     subject_id: Id
-    title: str = Field(min_length=1, max_length=MAX_TITLE_LENGTH)
-    text: str = Field(default="", max_length=MAX_TEXT_LENGTH)
+    title: UserText = Field(min_length=1, max_length=MAX_TITLE_LENGTH)
+    text: UserText = Field(default="", max_length=MAX_TEXT_LENGTH)
     image_ids: ImageIds = Field(default_factory=list)
     voice_id: Id | None = None
     voice_seconds: int | None = Field(default=None, ge=1, le=MAX_VOICE_SECONDS)

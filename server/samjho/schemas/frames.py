@@ -4,6 +4,7 @@ from typing import Annotated, Literal, Self
 
 from pydantic import Field, model_validator
 
+from samjho.core.text import is_blank
 from samjho.schemas.auth import MAX_TOKEN_LENGTH
 from samjho.schemas.base import ApiModel, Id
 
@@ -28,7 +29,7 @@ class MessageFrame(ApiModel):
 
     @model_validator(mode="after")
     def require_content(self) -> Self:
-        if not (self.body or self.media_id):
+        if is_blank(self.body or "") and not self.media_id:
             raise ValueError("Type a message or add a photo.")
         return self
 

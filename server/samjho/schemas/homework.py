@@ -5,7 +5,7 @@ from typing import Literal
 from pydantic import Field
 
 from samjho.models.homework import MAX_GRADE
-from samjho.schemas.base import MAX_SEARCH_QUERY_LENGTH, ApiModel, Id, Page, Timestamp
+from samjho.schemas.base import MAX_SEARCH_QUERY_LENGTH, ApiModel, Id, Page, Timestamp, UserText
 from samjho.schemas.doubts import MAX_TEXT_LENGTH, MAX_TITLE_LENGTH
 from samjho.schemas.media import ImageIds, ImageResponse
 
@@ -29,8 +29,8 @@ class HomeworkRequest(ApiModel):
     client_id: Id
     student_id: Id
     subject_id: Id
-    title: str = Field(min_length=1, max_length=MAX_TITLE_LENGTH)
-    instructions: str = Field(min_length=1, max_length=MAX_TEXT_LENGTH)
+    title: UserText = Field(min_length=1, max_length=MAX_TITLE_LENGTH)
+    instructions: UserText = Field(min_length=1, max_length=MAX_TEXT_LENGTH)
     image_ids: ImageIds = Field(default_factory=list)
     due_at: Timestamp
 
@@ -41,7 +41,7 @@ class DeadlineRequest(ApiModel):
 
 class SubmissionRequest(ApiModel):
     client_id: Id
-    text: str = Field(default="", max_length=MAX_SUBMISSION_LENGTH)
+    text: UserText = Field(default="", max_length=MAX_SUBMISSION_LENGTH)
     image_ids: ImageIds = Field(default_factory=list)
 
 

@@ -5,7 +5,7 @@ from pydantic import AfterValidator, Field
 from pydantic_core import from_json
 
 from samjho.models.solutions import BlockType
-from samjho.schemas.base import ApiModel, Id
+from samjho.schemas.base import ApiModel, Id, UserText
 from samjho.schemas.media import ImageResponse
 
 MAX_BLOCK_COUNT = 20
@@ -24,7 +24,7 @@ def require_valid_json(strokes_json: str) -> str:
 
 class TextBlockRequest(ApiModel):
     type: Literal["text"]
-    text: str = Field(min_length=1, max_length=MAX_BLOCK_TEXT_LENGTH)
+    text: UserText = Field(min_length=1, max_length=MAX_BLOCK_TEXT_LENGTH)
 
 
 class ImageBlockRequest(ApiModel):

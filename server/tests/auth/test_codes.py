@@ -26,11 +26,14 @@ def test_correct_code_signs_up_a_user_without_a_role(client, code):
     assert (user["email"], user["role"]) == (EMAIL, None)
 
 
-def test_email_case_and_spaces_reach_the_same_account(factory, clock):
+@pytest.mark.parametrize(
+    "typed_email", ["  Priya@Example.COM ", f"\u00a0{EMAIL}\r\n", f"\u202a {EMAIL}\u202c"]
+)
+def test_typed_or_pasted_email_reaches_the_same_account(factory, clock, typed_email):
     first = factory.sign_in(EMAIL)
     clock.advance(minutes=1)
 
-    second = factory.sign_in("  Priya@Example.COM ")
+    second = factory.sign_in(typed_email)
 
     assert second.id == first.id
 
@@ -102,7 +105,7 @@ def test_sixth_code_in_an_hour_is_refused(client, clock):
 
 
 def test_client_address_gets_300_codes_an_hour(client):
-    responses = [request_code(client, f"pupil{index}@example.com") for index in range(301)]
+    responses = [request_code(client, f"student{index}@example.com") for index in range(301)]
 
     assert [response.status_code for response in responses] == [204] * 300 + [429]
 

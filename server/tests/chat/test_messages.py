@@ -51,7 +51,9 @@ def test_history_pages_newest_first(student, expert_socket, chat_id):
     assert [message["body"] for message in older_page] == ["Line 1", "Line 0"]
 
 
-@pytest.mark.parametrize("body", [" ", "a" * 2001], ids=["empty", "too long"])
+@pytest.mark.parametrize(
+    "body", [" ", "\u200d", "a" * 2001], ids=["empty", "invisible", "too long"]
+)
 def test_invalid_message_gets_an_error_with_its_client_id(student_socket, chat_id, body):
     error = student_socket.send_message(chat_id, body, clientId="mine")
 

@@ -45,6 +45,7 @@ def test_client_id_is_unique_per_user(factory, student):
         ("title", " "),
         ("title", "a" * 121),
         ("text", " \n"),
+        ("text", "\u200d\u00a0\r\n"),
         ("text", "a" * 2001),
         ("subjectId", "astrology"),
         ("subjectId", "theory-of-knowledge"),
@@ -56,6 +57,18 @@ def test_invalid_doubt_names_the_field(student, field, value):
     response = student.post("/doubts", build_doubt_body(**{field: value}))
 
     assert list(response.json()["fieldErrors"]) == [field]
+
+
+def test_title_of_invisible_characters_is_refused_as_empty(student):
+    response = student.post("/doubts", build_doubt_body(title="\u200b"))
+
+    assert response.json()["fieldErrors"] == {"title": "This can’t be empty."}
+
+
+def test_text_keeps_its_joiners_and_line_endings(factory, student):
+    text = "क्\u200dष\r\nഅവന്\u200d"
+
+    assert factory.create_doubt(student, text=text)["text"] == text
 
 
 def test_title_length_counts_code_points(factory, student):

@@ -43,6 +43,7 @@ def test_repeated_publish_has_no_second_effect(factory, student, expert, doubt):
     [
         [],
         [{"type": "text", "text": " "}],
+        [{"type": "text", "text": "\u200b"}],
         [{"type": "text", "text": "a" * 5001}],
         [{"type": "text", "text": "Step"}] * 21,
         [{"type": "image"}],

@@ -28,9 +28,10 @@ def test_unsubmitted_homework_turns_late(student, homework, clock, offset_second
     assert student.list_ids("/homework", status=status) == [homework["id"]]
 
 
-def test_empty_submission_names_the_field(student, homework):
+@pytest.mark.parametrize("text", [" ", "\u200c"])
+def test_empty_submission_names_the_field(student, homework, text):
     response = student.post(
-        f"/homework/{homework['id']}/submissions", {"clientId": "1", "text": " "}
+        f"/homework/{homework['id']}/submissions", {"clientId": "1", "text": text}
     )
 
     assert list(response.json()["fieldErrors"]) == ["text"]
