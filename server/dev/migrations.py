@@ -6,5 +6,9 @@ from alembic.config import Config
 ALEMBIC_CONFIG_PATH = Path(__file__).parents[1] / "alembic.ini"
 
 
-def migrate_database(database_url: str) -> None:
-    command.upgrade(Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url}), "head")
+def migrate_database(database_url: str, revision: str = "head") -> None:
+    command.upgrade(build_alembic_config(database_url), revision)
+
+
+def build_alembic_config(database_url: str) -> Config:
+    return Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url})

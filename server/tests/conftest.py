@@ -2,24 +2,23 @@ import shutil
 from contextlib import ExitStack
 
 import pytest
-from alembic import command
 from fastapi.testclient import TestClient
 
 from benchmarks.server_process import run_server_process
 from benchmarks.smtp_inbox import run_smtp_inbox
+from dev.migrations import migrate_database
 from samjho.core.clock import get_system_time
 from samjho.core.settings import Settings
 from samjho.main import create_app
 from tests.support.factory import Factory
 from tests.support.fakes import FakeClock, FakeMailer
-from tests.support.migrations import build_alembic_config
 from tests.support.sockets import Socket
 
 
 @pytest.fixture(scope="session")
 def template_database_path(tmp_path_factory):
     path = tmp_path_factory.mktemp("template") / "samjho.db"
-    command.upgrade(build_alembic_config(path), "head")
+    migrate_database(f"sqlite:///{path}")
     return path
 
 

@@ -1,12 +1,7 @@
 from datetime import datetime, timedelta
 from enum import StrEnum
 
-from sqlalchemy import (
-    CheckConstraint,
-    ForeignKey,
-    Index,
-    UniqueConstraint,
-)
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, UniqueConstraint, case, column
 from sqlalchemy.orm import Mapped, mapped_column
 
 from samjho.models.base import Base, Record, build_time_checks
@@ -26,11 +21,24 @@ class DoubtStatus(StrEnum):
     CANCELLED = "cancelled"
 
 
+# Lists show the highest rank first.
+STATUS_RANKS = {
+    DoubtStatus.CANCELLED: 0,
+    DoubtStatus.SOLVED: 1,
+    DoubtStatus.SUBMITTED: 2,
+    DoubtStatus.ASSIGNED: 3,
+}
+_LIST_ORDER = ("status_rank", "created_at", "id")
+
+
 class Doubt(Record):
     __tablename__ = "doubts"
     __table_args__ = (
         UniqueConstraint("student_id", "client_id"),
-        # The trailing columns let the queue and the analytics filter within the index.
+        # The trailing columns let lists, search, the queue and analytics filter within the index.
+        Index("ix_doubts_student_list", "student_id", *_LIST_ORDER, "is_bookmarked", "search_text"),
+        Index("ix_doubts_expert_list", "expert_id", *_LIST_ORDER, "search_text"),
+        Index(None, "student_id", "status"),
         Index(None, "status", "subject_id", "board", "created_at", "id", "student_id"),
         Index(None, "expert_id", "status", "solved_at", "claimed_at", "subject_id"),
         Index(None, "rated_expert_id", "solved_at", "rating"),
@@ -50,6 +58,9 @@ class Doubt(Record):
     voice_id: Mapped[str | None] = mapped_column(ForeignKey("media.id"), index=True)
     voice_seconds: Mapped[int | None]
     status: Mapped[DoubtStatus]
+    status_rank: Mapped[int] = mapped_column(
+        Computed(case(STATUS_RANKS, value=column("status"))), deferred=True
+    )
     expert_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"))
     created_at: Mapped[datetime]
     claimed_at: Mapped[datetime | None]
@@ -60,7 +71,7 @@ class Doubt(Record):
     rating: Mapped[int | None]
     rated_expert_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"))
     is_bookmarked: Mapped[bool] = mapped_column(default=False)
-    # The normalised subject, title, text and solution texts.
+    # The normalized subject, title, text and solution texts.
     search_text: Mapped[str] = mapped_column(deferred=True)
 
     @property
@@ -74,12 +85,6 @@ class Doubt(Record):
         if self.status is not DoubtStatus.SOLVED or self.solved_at is None:
             return None
         return self.solved_at + REOPEN_WINDOW if self.reopen_count < MAX_REOPEN_COUNT else None
-
-
-# Newest first: the first entries fill a page, and the sort discards the rest at once.
-_LIST_ORDER = (Doubt.status, Doubt.created_at.desc(), Doubt.id)
-Index("ix_doubts_student_list", Doubt.student_id, *_LIST_ORDER, Doubt.is_bookmarked)
-Index("ix_doubts_expert_list", Doubt.expert_id, *_LIST_ORDER)
 
 
 class DoubtImage(Base):

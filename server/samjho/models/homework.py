@@ -48,6 +48,7 @@ class Submission(Record):
     __table_args__ = (
         UniqueConstraint("student_id", "client_id"),
         Index(None, "homework_id", "grade", "submitted_at", "reviewed_at"),
+        Index(None, "reviewer_id", "reviewed_at"),
         CheckConstraint(f"grade BETWEEN 0 AND {MAX_GRADE}", "ck_submissions_grade"),
     )
 
@@ -58,6 +59,7 @@ class Submission(Record):
     submitted_at: Mapped[datetime]
     grade: Mapped[int | None]
     feedback: Mapped[str | None]
+    reviewer_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"))
     reviewed_at: Mapped[datetime | None]
 
     images: Mapped[list["SubmissionImage"]] = relationship(

@@ -33,13 +33,16 @@ class Solution(Record):
     __tablename__ = "solutions"
     __table_args__ = (
         UniqueConstraint("expert_id", "client_id"),
-        Index(None, "expert_id", "student_id"),
+        Index("ix_solutions_student_list", "expert_id", "student_search_name", "student_id"),
+        Index(None, "student_id", "expert_id"),
     )
 
     doubt_id: Mapped[str] = mapped_column(ForeignKey("doubts.id"), index=True)
     expert_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
-    # The doubt's student, so that listing an expert's students reads no doubt.
+    # The doubt's student and their normalized name, so that one index lists an expert's students
+    # in order. `set_display_name` keeps the name current.
     student_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
+    student_search_name: Mapped[str] = mapped_column(server_default="")
     client_id: Mapped[str]
     published_at: Mapped[datetime]
 

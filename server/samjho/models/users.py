@@ -41,7 +41,7 @@ class User(Record):
     board: Mapped[Board | None]
     class_level: Mapped[int | None]
     # For a student: NULL, or `suspended`.
-    expert_status: Mapped[ExpertStatus | None]
+    expert_status: Mapped[ExpertStatus | None] = mapped_column(index=True)
     # The last `expert_status` whose effects were applied. A console edit runs no code.
     processed_status: Mapped[str | None]
     push_enabled: Mapped[bool] = mapped_column(server_default=true())

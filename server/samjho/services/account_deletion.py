@@ -10,6 +10,7 @@ from samjho.models.notifications import Notification
 from samjho.models.users import ExpertBoard, ExpertStatus, ExpertSubject, User
 from samjho.services.doubts.unassignment import cancel_unsolved_doubts, release_expert_doubts
 from samjho.services.homework.closure import close_unreviewed_homework
+from samjho.services.users import set_display_name
 
 DELETED_USER_NAME = "Deleted user"
 
@@ -29,9 +30,9 @@ def delete_account(session: Session, user_id: str, secret: SecretStr, now: datet
     session.execute(delete(Notification).filter_by(user_id=user_id))
     session.execute(delete(ExpertSubject).filter_by(expert_id=user_id))
     session.execute(delete(ExpertBoard).filter_by(expert_id=user_id))
+    set_display_name(session, user, DELETED_USER_NAME)
     user.email = None
     user.google_id = None
-    user.display_name = DELETED_USER_NAME
     user.deleted_at = user.deleted_at or now
 
 

@@ -1,65 +1,61 @@
-from bisect import bisect_right
 from collections import Counter
 from datetime import datetime
 from statistics import median
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, case, extract, func, select
 from sqlalchemy.orm import Session
 
+from samjho.models.base import UtcDateTime
 from samjho.models.doubts import Doubt, DoubtStatus
-from samjho.models.homework import Homework, Submission
-from samjho.schemas.analytics import AnalyticsResponse, SubjectCount
+from samjho.models.homework import Submission
+from samjho.models.subjects import Subject
+from samjho.schemas.analytics import WEEK_COUNT, AnalyticsResponse, SubjectCount
 from samjho.services.authorization.accounts import require_expert
-from samjho.services.subjects import get_subject_names
+from samjho.services.authorization.conditions import USER_ID
+
+_WEEK_STARTS = [bindparam(f"week_start_{index}", type_=UtcDateTime) for index in range(WEEK_COUNT)]
+_RANGE_START = _WEEK_STARTS[0]
+_WEEK_INDEX = case(
+    *((Doubt.solved_at < week_end, index) for index, week_end in enumerate(_WEEK_STARTS[1:])),
+    else_=WEEK_COUNT - 1,
+)
+_SOLVE_SECONDS = extract("epoch", Doubt.solved_at) - extract("epoch", Doubt.claimed_at)
+_SOLVES = select(Doubt.subject_id, _WEEK_INDEX, _SOLVE_SECONDS).where(
+    Doubt.expert_id == USER_ID, Doubt.status == DoubtStatus.SOLVED, Doubt.solved_at >= _RANGE_START
+)
+_RATINGS = select(func.count(Doubt.rating), func.avg(Doubt.rating)).where(
+    Doubt.rated_expert_id == USER_ID, Doubt.solved_at >= _RANGE_START
+)
+_REVIEW_COUNT = select(func.count()).where(
+    Submission.reviewer_id == USER_ID, Submission.reviewed_at >= _RANGE_START
+)
 
 
 def get_analytics(
     session: Session, expert_id: str, week_starts: list[datetime]
 ) -> AnalyticsResponse:
-    """Summarise the expert's work since `week_starts[0]`. The last week runs to the present."""
+    """Summarize the expert's work since `week_starts[0]`. The last week runs to the present."""
     require_expert(session, expert_id)
-    range_start = week_starts[0]
-    solves = session.execute(
-        select(Doubt.subject_id, Doubt.claimed_at, Doubt.solved_at).where(
-            Doubt.expert_id == expert_id,
-            Doubt.status == DoubtStatus.SOLVED,
-            Doubt.solved_at >= range_start,
-        )
-    ).all()
-    rating_count, average_rating = session.execute(
-        select(func.count(Doubt.rating), func.avg(Doubt.rating)).where(
-            Doubt.rated_expert_id == expert_id, Doubt.solved_at >= range_start
-        )
-    ).one()
-    week_counts = Counter(
-        bisect_right(week_starts, solved_at) - 1 for _, _, solved_at in solves if solved_at
-    )
-    durations = [
-        (solved_at - claimed_at).total_seconds()
-        for _, claimed_at, solved_at in solves
-        if claimed_at and solved_at
-    ]
+    parameters = {"user_id": expert_id} | {
+        parameter.key: start for parameter, start in zip(_WEEK_STARTS, week_starts, strict=True)
+    }
+    solves = session.execute(_SOLVES, parameters).all()
+    rating_count, average_rating = session.execute(_RATINGS, parameters).one()
+    week_counts = Counter(week_index for _, week_index, _ in solves)
+    durations = [seconds for _, _, seconds in solves if seconds is not None]
     return AnalyticsResponse(
         solved_count=len(solves),
-        weekly_solved_counts=[week_counts[index] for index in range(len(week_starts))],
+        weekly_solved_counts=[week_counts[index] for index in range(WEEK_COUNT)],
         median_solve_seconds=median(durations) if durations else None,
         average_rating=average_rating,
         rating_count=rating_count,
-        reviewed_homework_count=_count_reviews(session, expert_id, range_start),
+        reviewed_homework_count=session.scalars(_REVIEW_COUNT, parameters).one(),
         subject_counts=_count_subjects(session, [subject_id for subject_id, _, _ in solves]),
     )
 
 
-def _count_reviews(session: Session, expert_id: str, range_start: datetime) -> int:
-    return session.scalars(
-        select(func.count())
-        .join_from(Submission, Homework)
-        .where(Homework.expert_id == expert_id, Submission.reviewed_at >= range_start)
-    ).one()
-
-
 def _count_subjects(session: Session, subject_ids: list[str]) -> list[SubjectCount]:
-    names = get_subject_names(session)
+    names = {row.id: row.name for row in session.execute(select(Subject.id, Subject.name))}
     return [
         SubjectCount(subject_id=subject_id, subject_name=names[subject_id], solved_count=count)
         for subject_id, count in Counter(subject_ids).most_common()

@@ -8,7 +8,3 @@ from samjho.schemas.subjects import SubjectPage, SubjectResponse
 def list_subjects(session: Session) -> SubjectPage:
     subjects = session.scalars(select(Subject).order_by(Subject.name))
     return SubjectPage(items=[SubjectResponse.model_validate(subject) for subject in subjects])
-
-
-def get_subject_names(session: Session) -> dict[str, str]:
-    return {row.id: row.name for row in session.execute(select(Subject.id, Subject.name))}

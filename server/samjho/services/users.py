@@ -2,6 +2,8 @@ from sqlalchemy import ScalarSelect, SQLColumnExpression, delete, select, update
 from sqlalchemy.orm import Session
 
 from samjho.core.errors import ConflictError, InvalidInputError
+from samjho.core.text import normalize_search_text
+from samjho.models.solutions import Solution
 from samjho.models.subjects import Board, Subject
 from samjho.models.users import ExpertBoard, ExpertStatus, ExpertSubject, Role, User
 from samjho.schemas.users import (
@@ -33,7 +35,7 @@ def save_profile(session: Session, user_id: str, profile: ProfileRequest) -> Use
     if user.role is None and role is Role.EXPERT:
         user.expert_status = user.processed_status = ExpertStatus.PENDING
     user.role = role
-    user.display_name = profile.display_name
+    set_display_name(session, user, profile.display_name)
     if isinstance(profile, StudentProfileRequest):
         user.board = profile.board
         user.class_level = profile.class_level
@@ -48,6 +50,12 @@ def save_notification_settings(
 ) -> UserResponse:
     session.execute(update(User).filter_by(id=user_id).values(dict(settings)))
     return get_user(session, user_id)
+
+
+def set_display_name(session: Session, user: User, display_name: str) -> None:
+    solutions = update(Solution).filter_by(student_id=user.id)
+    session.execute(solutions.values(student_search_name=normalize_search_text(display_name)))
+    user.display_name = display_name
 
 
 def build_user_response(session: Session, user: User) -> UserResponse:

@@ -1,3 +1,6 @@
+import sqlite3
+from contextlib import closing
+
 import pytest
 
 
@@ -80,3 +83,11 @@ def test_expired_credentials_are_deleted(factory, student, clock, table):
     factory.run_jobs()
 
     assert factory.execute_sql(f"SELECT count(*) FROM {table}") == [(1,)]
+
+
+def test_no_row_keeps_a_deleted_students_name_or_email(student, record_ids, database_path):
+    student.delete("/me")
+
+    with closing(sqlite3.connect(database_path)) as connection:
+        lines = [line.lower() for line in connection.iterdump()]
+    assert [line for line in lines if "aarav" in line or student.email in line] == []

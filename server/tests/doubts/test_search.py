@@ -9,6 +9,10 @@ import pytest
         ("\u095bमीन का दाब", "\u091c\u093cमीन"),
         ("L’École in the past tense", "l'école"),
         ("Solve x² = 9", "x2"),
+        ("Factorise x − 3", "x - 3"),
+        ("प्रश्न ५", "प्रश्न 5"),
+        ("क्\u200dषेत्रफल", "क्षेत्रफल"),
+        ("Photo\u00adsynthesis", "\u200ephotosynthesis\u00a0"),
         ("Find 20% of 50", "%"),
         ("What is v_max?", "_"),
         ('The word "though"', '"'),
@@ -20,6 +24,12 @@ def test_search_finds_only_the_matching_doubt(factory, student, title, search_qu
     doubt = factory.create_doubt(student, title=title)
 
     assert student.list_ids("/doubts", searchQuery=search_query) == [doubt["id"]]
+
+
+def test_search_covers_subject_name_and_question_text(factory, student):
+    doubt = factory.create_doubt(student, text="A ladder slips.")
+
+    assert student.list_ids("/doubts", searchQuery="physics ladder") == [doubt["id"]]
 
 
 def test_search_covers_solution_text(factory, student, expert):

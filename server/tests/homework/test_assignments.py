@@ -38,22 +38,12 @@ def test_deadline_in_india_time_is_returned_in_utc(factory, student, expert):
     assert student.list_items("/homework")[0]["dueAt"] == "2027-01-20T18:29:00Z"
 
 
-def test_student_whom_the_expert_never_helped_is_refused(factory, student, expert):
+def test_student_without_a_solution_from_the_expert_is_refused(factory, student, expert):
     factory.create_assigned_doubt(student, expert)
 
     response = expert.post("/homework", factory.build_homework_body(student))
 
     assert list(response.json()["fieldErrors"]) == ["studentId"]
-
-
-def test_students_list_has_the_last_solved_subject(factory, student):
-    expert = factory.create_expert(subjects=["physics", "maths"])
-    factory.create_solved_doubt(student, expert)
-    factory.create_solved_doubt(student, expert, subjectId="maths")
-
-    [item] = expert.list_items("/students", searchQuery=" AAR ")
-
-    assert (item["solvedDoubtCount"], item["lastSubjectId"]) == (2, "maths")
 
 
 def test_list_pages_upcoming_soonest_first_then_past_latest_first(factory, student, expert, clock):

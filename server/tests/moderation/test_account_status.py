@@ -40,3 +40,29 @@ def test_suspended_user_can_read_its_own_status(factory, student):
     factory.set_status(student, "suspended")
 
     assert student.get_json("/me")["expertStatus"] == "suspended"
+
+
+def test_suspended_students_doubt_leaves_the_queue(factory, student, expert):
+    factory.create_doubt(student)
+
+    factory.set_status(student, "suspended")
+
+    assert expert.list_ids("/queue") == []
+
+
+def test_queue_position_skips_a_suspended_students_doubt(factory, student, expert):
+    factory.create_doubt(student)
+
+    factory.set_status(student, "suspended")
+
+    assert factory.create_doubt(factory.create_student())["queuePosition"] == 1
+
+
+def test_doubt_returns_to_the_queue_when_the_suspension_is_lifted(factory, student, expert):
+    doubt = factory.create_doubt(student)
+    factory.set_status(student, "suspended")
+    factory.run_jobs()
+
+    factory.set_status(student, None)
+
+    assert expert.list_ids("/queue") == [doubt["id"]]

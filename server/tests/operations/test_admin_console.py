@@ -5,8 +5,8 @@ import sqlite3
 
 import pytest
 
+from benchmarks.server_process import SERVER_DIRECTORY
 from tests.support.factory import EXPERT_PROFILE, build_report_body
-from tests.support.migrations import SERVER_DIRECTORY
 
 MANUAL = (SERVER_DIRECTORY.parent / "docs" / "admin.md").read_text(encoding="utf-8")
 STATEMENTS = dict(re.findall(r"### ([^\n]+).*?```sql\n(.*?)```", MANUAL, re.DOTALL))

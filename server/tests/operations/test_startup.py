@@ -4,8 +4,8 @@ import sys
 
 import pytest
 
+from benchmarks.server_process import SERVER_DIRECTORY
 from samjho.core.settings import Settings
-from tests.support.migrations import SERVER_DIRECTORY
 
 
 @pytest.mark.parametrize(

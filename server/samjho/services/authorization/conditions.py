@@ -37,6 +37,11 @@ def is_blocked_pair(user_id: UserId, other_user_id: SQLColumnExpression[str]) ->
     )
 
 
+def is_suspended_user(user_id: SQLColumnExpression[str]) -> Condition:
+    suspended_ids = select(User.id).where(User.expert_status == ExpertStatus.SUSPENDED)
+    return user_id.in_(suspended_ids.correlate(None))
+
+
 def is_eligible_expert(expert_id: UserId) -> Condition:
     """The expert covers the `Doubt`'s subject and board and may be matched with its student."""
     subject_ids = select(ExpertSubject.subject_id).where(
@@ -47,6 +52,7 @@ def is_eligible_expert(expert_id: UserId) -> Condition:
         Doubt.subject_id.in_(subject_ids.correlate_except(ExpertSubject)),
         Doubt.board.in_(boards.correlate_except(ExpertBoard)),
         ~is_blocked_pair(expert_id, Doubt.student_id),
+        ~is_suspended_user(Doubt.student_id),
     )
 
 

@@ -13,8 +13,8 @@ from samjho.services.authorization.accounts import require_student
 from samjho.services.doubts.events import record_doubt_event
 from samjho.services.doubts.queries import count_doubts_by_status
 from samjho.services.doubts.responses import build_doubt_response
-from samjho.services.doubts.search import build_search_text
 from samjho.services.media.attachments import attach_media
+from samjho.services.search import build_search_text
 
 MAX_UNSOLVED_DOUBT_COUNT = 20
 

@@ -1,9 +1,9 @@
 from datetime import datetime
 
-from sqlalchemy import case, func, select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from samjho.models.doubts import Doubt, DoubtStatus
+from samjho.models.doubts import STATUS_RANKS, Doubt
 from samjho.models.users import Role, User
 from samjho.schemas.counts import DoubtCounts
 from samjho.schemas.doubts import DoubtListQuery, DoubtPage, DoubtResponse
@@ -11,16 +11,10 @@ from samjho.services.authorization.accounts import require_active_user
 from samjho.services.authorization.conditions import USER_ID, Condition
 from samjho.services.authorization.records import get_visible_doubt
 from samjho.services.doubts.responses import build_doubt_response
-from samjho.services.doubts.search import build_search_conditions
 from samjho.services.doubts.summaries import build_doubt_summaries
 from samjho.services.pagination import PagedQuery
+from samjho.services.search import build_search_conditions
 
-# Lists show the highest rank first.
-_STATUS_RANK = case(
-    {DoubtStatus.ASSIGNED: 3, DoubtStatus.SUBMITTED: 2, DoubtStatus.SOLVED: 1},
-    value=Doubt.status,
-    else_=0,
-)
 _IS_PARTICIPANT: dict[Role | None, Condition] = {
     Role.STUDENT: Doubt.student_id == USER_ID,
     Role.EXPERT: Doubt.expert_id == USER_ID,
@@ -28,7 +22,7 @@ _IS_PARTICIPANT: dict[Role | None, Condition] = {
 _DOUBTS_BY_ROLE = {
     role: PagedQuery(
         select(Doubt.id).where(is_participant),
-        [_STATUS_RANK, Doubt.created_at, Doubt.id],
+        [Doubt.status_rank, Doubt.created_at, Doubt.id],
         is_descending=True,
     )
     for role, is_participant in _IS_PARTICIPANT.items()
@@ -60,9 +54,9 @@ def count_doubts_by_status(session: Session, user: User) -> DoubtCounts:
 
 
 def _build_filters(query: DoubtListQuery) -> list[Condition]:
-    filters = build_search_conditions(query.search_query)
+    filters = build_search_conditions(Doubt.search_text, query.search_query)
     if query.status:
-        filters.append(Doubt.status == query.status)
+        filters.append(Doubt.status_rank == STATUS_RANKS[query.status])
     if query.is_bookmarked is not None:
         is_bookmarked = Doubt.is_bookmarked & (Doubt.student_id == USER_ID)
         filters.append(is_bookmarked if query.is_bookmarked else ~is_bookmarked)

@@ -2,7 +2,11 @@ from sqlalchemy import case, func, select, tuple_
 from sqlalchemy.orm import aliased
 
 from samjho.models.doubts import Doubt, DoubtStatus
-from samjho.services.authorization.conditions import USER_ID, select_eligible_expert_ids
+from samjho.services.authorization.conditions import (
+    USER_ID,
+    is_suspended_user,
+    select_eligible_expert_ids,
+)
 
 _EARLIER_DOUBT = aliased(Doubt)
 _POSITION = (
@@ -12,6 +16,7 @@ _POSITION = (
         _EARLIER_DOUBT.subject_id == Doubt.subject_id,
         _EARLIER_DOUBT.board == Doubt.board,
         tuple_(_EARLIER_DOUBT.created_at, _EARLIER_DOUBT.id) <= tuple_(Doubt.created_at, Doubt.id),
+        ~is_suspended_user(_EARLIER_DOUBT.student_id),
     )
     .scalar_subquery()
 )

@@ -4,10 +4,12 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session, undefer
 
 from samjho.core.errors import ConflictError, NotFoundError
+from samjho.core.text import normalize_search_text
 from samjho.models.doubts import Doubt, DoubtEventType, DoubtStatus
 from samjho.models.media import MediaKind
 from samjho.models.notifications import NotificationType
 from samjho.models.solutions import BlockType, Solution, SolutionBlock
+from samjho.models.users import User
 from samjho.schemas.doubts import DoubtAction, DoubtResponse
 from samjho.schemas.solutions import BlockRequest, SolutionRequest, StrokesResponse
 from samjho.services.authorization.accounts import require_active_user, require_expert
@@ -15,8 +17,8 @@ from samjho.services.authorization.records import get_visible_doubt, get_visible
 from samjho.services.doubts.actions import require_allowed_action
 from samjho.services.doubts.events import notify_about_doubt, record_doubt_event
 from samjho.services.doubts.responses import build_doubt_response
-from samjho.services.doubts.search import build_search_text
 from samjho.services.media.attachments import attach_media
+from samjho.services.search import build_search_text
 
 
 def publish_solution(
@@ -34,6 +36,7 @@ def publish_solution(
         raise ConflictError("client_id_reused", "This solution was published for another doubt.")
     require_allowed_action(doubt, expert, DoubtAction.PUBLISH, now)
 
+    student = session.get_one(User, doubt.student_id)
     blocks = [
         _build_block(session, expert_id, position, block)
         for position, block in enumerate(request.blocks)
@@ -43,6 +46,7 @@ def publish_solution(
             doubt_id=doubt_id,
             expert=expert,
             student_id=doubt.student_id,
+            student_search_name=normalize_search_text(student.display_name),
             client_id=request.client_id,
             blocks=blocks,
             published_at=now,

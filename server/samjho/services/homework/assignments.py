@@ -14,7 +14,7 @@ from samjho.services.authorization.records import get_visible_homework
 from samjho.services.homework.closure import require_open_homework
 from samjho.services.homework.events import announce_homework_change
 from samjho.services.homework.responses import build_homework_response
-from samjho.services.homework.students import is_helped_student
+from samjho.services.homework.students import is_assignable_student
 from samjho.services.media.attachments import attach_media
 
 MIN_LEAD_TIME = timedelta(hours=1)
@@ -56,7 +56,7 @@ def extend_deadline(
 def _validate_request(
     session: Session, expert_id: str, request: HomeworkRequest, now: datetime
 ) -> None:
-    if not is_helped_student(session, expert_id, request.student_id):
+    if not is_assignable_student(session, expert_id, request.student_id):
         raise InvalidInputError(
             "unknown_student", "Pick a student whose doubt you have solved.", field="studentId"
         )

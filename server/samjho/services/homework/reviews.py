@@ -32,6 +32,7 @@ def review_submission(
         _attach_marked_images(session, expert_id, submission, request.marked_image_ids)
         submission.grade = request.grade
         submission.feedback = request.feedback
+        submission.reviewer_id = expert_id
         submission.reviewed_at = now
         announce_homework_change(
             session, homework, NotificationType.SUBMISSION_REVIEWED, now, expert

@@ -8,19 +8,25 @@ from samjho.schemas.homework import StudentListQuery, StudentPage, StudentRespon
 from samjho.services.authorization.accounts import require_expert
 from samjho.services.authorization.conditions import USER_ID, is_blocked_pair
 from samjho.services.pagination import PagedQuery
+from samjho.services.search import build_search_conditions
 
-_IS_AVAILABLE = (
-    User.deleted_at.is_(None)
-    & User.expert_status.is_distinct_from(ExpertStatus.SUSPENDED)
-    & ~is_blocked_pair(USER_ID, User.id)
+_ASSIGNABLE_STUDENTS = (
+    select(User)
+    .join(Solution, Solution.student_id == User.id)
+    .where(
+        Solution.expert_id == USER_ID,
+        User.deleted_at.is_(None),
+        User.expert_status.is_distinct_from(ExpertStatus.SUSPENDED),
+        ~is_blocked_pair(USER_ID, User.id),
+    )
 )
-_HELPED_STUDENT_IDS = (
-    select(Solution.student_id).where(Solution.expert_id == USER_ID).distinct().subquery()
+_STUDENTS = PagedQuery(
+    _ASSIGNABLE_STUDENTS.distinct(),
+    [Solution.student_search_name, Solution.student_id],
+    is_descending=False,
 )
-_HELPED_STUDENTS = select(User).join(_HELPED_STUDENT_IDS).where(_IS_AVAILABLE)
-_STUDENTS = PagedQuery(_HELPED_STUDENTS, [User.display_name, User.id], is_descending=False)
-_IS_HELPED_STUDENT = select(
-    _HELPED_STUDENTS.where(_HELPED_STUDENT_IDS.c.student_id == bindparam("student_id")).exists()
+_IS_ASSIGNABLE_STUDENT = select(
+    _ASSIGNABLE_STUDENTS.where(User.id == bindparam("student_id")).exists()
 )
 _SOLVES = (
     select(Doubt.student_id, Doubt.id, Doubt.subject_id)
@@ -33,9 +39,7 @@ _SOLVES = (
 def list_students(session: Session, expert_id: str, query: StudentListQuery) -> StudentPage:
     """List, by name, the students for whom `expert_id` may set homework."""
     require_expert(session, expert_id)
-    filters = [
-        User.display_name.icontains(word, autoescape=True) for word in query.search_query.split()
-    ]
+    filters = build_search_conditions(Solution.student_search_name, query.search_query)
     students, next_cursor = _STUDENTS.fetch_page(
         session, {"user_id": expert_id}, query.cursor, filters
     )
@@ -56,8 +60,8 @@ def list_students(session: Session, expert_id: str, query: StudentListQuery) -> 
     return StudentPage(items=items, next_cursor=next_cursor)
 
 
-def is_helped_student(session: Session, expert_id: str, student_id: str) -> bool:
+def is_assignable_student(session: Session, expert_id: str, student_id: str) -> bool:
     """Whether `student_id` is active and unblocked, and has a solution from `expert_id`."""
     return session.scalars(
-        _IS_HELPED_STUDENT, {"user_id": expert_id, "student_id": student_id}
+        _IS_ASSIGNABLE_STUDENT, {"user_id": expert_id, "student_id": student_id}
     ).one()
