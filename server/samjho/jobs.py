@@ -49,11 +49,6 @@ async def schedule_jobs(context: AppContext) -> AsyncIterator[None]:
     scheduler.shutdown()
 
 
-async def run_all_jobs(context: AppContext) -> None:
-    for job in (run_sweeps, *BACKGROUND_JOBS):
-        await job(context)
-
-
 async def run_sweeps(context: AppContext) -> None:
     """Run each sweep in its own transaction. The rows of a failed one are due at the next run."""
     for name, sweep in build_sweeps(context.settings).items():

@@ -1,4 +1,4 @@
-"""No route gives a record or file to a stranger, a pending expert or an anonymous caller."""
+"""No route gives a record or file to an unrelated, unapproved or anonymous caller."""
 
 import pytest
 
@@ -72,7 +72,7 @@ ACTIVE_ACCOUNT_ROUTES = [*LIST_ROUTES, *BODIES]
 
 
 @pytest.fixture
-def strangers(factory):
+def unrelated_users(factory):
     """A student and an expert with records of their own."""
     student, expert = factory.create_student(), factory.create_expert(subjects=["maths"])
     factory.create_solved_doubt(
@@ -126,26 +126,28 @@ def test_unapproved_expert_gets_403_even_for_its_own_records(factory, expert, re
 
 
 @pytest.mark.parametrize("route", RECORD_ROUTES)
-def test_stranger_is_refused_a_record(strangers, record_ids, route):
-    statuses = {call_route(stranger, route, record_ids).status_code for stranger in strangers}
+def test_unrelated_user_is_refused_a_record(unrelated_users, record_ids, route):
+    statuses = {call_route(user, route, record_ids).status_code for user in unrelated_users}
 
     assert statuses <= {403, 404}
 
 
 @pytest.mark.parametrize("route", LIST_ROUTES)
-def test_strangers_list_holds_no_record_of_others(strangers, record_ids, route):
-    text = "".join(call_route(stranger, route, record_ids).text for stranger in strangers)
+def test_unrelated_users_list_holds_no_record_of_others(unrelated_users, record_ids, route):
+    text = "".join(call_route(user, route, record_ids).text for user in unrelated_users)
 
     assert [name for name, record_id in record_ids.items() if record_id in text] == []
 
 
-def test_stranger_is_refused_every_file(factory, student, expert, strangers, record_ids):
+def test_unrelated_user_is_refused_every_file(
+    factory, student, expert, unrelated_users, record_ids
+):
     rows = factory.execute_sql(
         "SELECT id FROM media WHERE owner_id IN (?, ?)", student.id, expert.id
     )
 
     statuses = {
-        stranger.get(f"/media/{row[0]}").status_code for stranger in strangers for row in rows
+        user.get(f"/media/{row[0]}").status_code for user in unrelated_users for row in rows
     }
 
     assert statuses == {404}
@@ -162,13 +164,13 @@ def test_participants_read_every_file(factory, student, expert, record_ids):
 
 
 @pytest.mark.parametrize("target_type", ["message", "doubt", "solution", "homework", "user"])
-def test_stranger_cannot_report_a_record(strangers, record_ids, target_type):
+def test_unrelated_user_cannot_report_a_record(unrelated_users, record_ids, target_type):
     body = build_report_body(target_type, record_ids[f"{target_type}_id"])
 
-    assert {stranger.post("/reports", body).status_code for stranger in strangers} == {404}
+    assert {user.post("/reports", body).status_code for user in unrelated_users} == {404}
 
 
-def test_stranger_cannot_write_to_a_chat(strangers, record_ids, open_socket):
-    answers = [open_socket(stranger).send_message(record_ids["chat_id"]) for stranger in strangers]
+def test_unrelated_user_cannot_write_to_a_chat(unrelated_users, record_ids, open_socket):
+    events = [open_socket(user).send_message(record_ids["chat_id"]) for user in unrelated_users]
 
-    assert {answer["code"] for answer in answers} == {"chat_not_found"}
+    assert {event["code"] for event in events} == {"chat_not_found"}

@@ -25,7 +25,9 @@ def test_median_runs_from_claim_to_solve(
     factory, student, expert, clock, solve_hours, expected_hours
 ):
     for hours in solve_hours:
-        doubt = factory.create_assigned_doubt(student, expert)
+        doubt = factory.create_doubt(student)
+        clock.advance(minutes=30)
+        expert.post(f"/doubts/{doubt['id']}/claim")
         clock.advance(hours=hours)
         factory.publish_solution(expert, doubt)
 
@@ -36,7 +38,7 @@ def test_median_runs_from_claim_to_solve(
     ("india_time", "expected_counts"),
     [
         ("2027-01-10T23:59:00+05:30", [0, 0, 0, 0, 0, 0, 1, 0]),
-        ("2027-01-11T00:01:00+05:30", [0, 0, 0, 0, 0, 0, 0, 1]),
+        ("2027-01-11T00:00:00+05:30", [0, 0, 0, 0, 0, 0, 0, 1]),
         ("2026-11-23T00:00:00+05:30", [1, 0, 0, 0, 0, 0, 0, 0]),
         ("2026-11-22T23:59:00+05:30", [0, 0, 0, 0, 0, 0, 0, 0]),
     ],
@@ -103,3 +105,38 @@ def test_invalid_week_starts_are_refused(expert, week_starts):
     params = {"weekStarts": [start.isoformat() for start in week_starts]}
 
     assert expert.get("/analytics", params=params).status_code == 422
+
+
+def create_rated_and_reviewed_work(factory, student, expert):
+    rate_doubt(student, factory.create_solved_doubt(student, expert), 5)
+    submission = factory.create_submission(student, factory.create_homework(student, expert))
+    expert.post(f"/submissions/{submission['id']}/review", {"grade": 8})
+
+
+def get_totals(expert):
+    analytics = get_analytics(expert)
+    return [analytics[name] for name in ("solvedCount", "ratingCount", "reviewedHomeworkCount")]
+
+
+@pytest.mark.parametrize(("offset_seconds", "expected_totals"), [(-1, [0, 0, 0]), (0, [2, 1, 1])])
+def test_work_before_the_first_week_is_not_counted(
+    factory, student, expert, clock, offset_seconds, expected_totals
+):
+    clock.now = WEEK_STARTS[0] + timedelta(seconds=offset_seconds)
+    create_rated_and_reviewed_work(factory, student, expert)
+
+    assert get_totals(expert) == expected_totals
+
+
+def test_other_experts_work_is_not_counted(factory, student, expert):
+    create_rated_and_reviewed_work(factory, student, factory.create_expert())
+
+    assert get_totals(expert) == [0, 0, 0]
+
+
+def test_reopened_doubt_is_not_counted_as_solved(factory, student, expert):
+    doubt = factory.create_solved_doubt(student, expert)
+
+    student.post(f"/doubts/{doubt['id']}/reopen")
+
+    assert get_analytics(expert)["solvedCount"] == 0

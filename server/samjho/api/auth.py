@@ -21,7 +21,7 @@ async def request_code(
     try:
         await context.mailer.send_email(email)
     except EmailDeliveryError:
-        # An undelivered code must not use up the allowance or replace a delivered code.
+        # An undelivered code must not count towards a rate limit or replace a delivered code.
         await context.database.run_write_transaction(codes.delete_code, code_id)
         raise
 

@@ -6,7 +6,7 @@ from samjho.core.database import Database
 from samjho.services.masking import mask_contact_details
 from samjho.services.reports import ReportedContent, create_contact_details_report
 
-# Masking ordinary text of this length takes about as long as the hop to a worker thread.
+# Masking ordinary text of this length takes about as long as a switch to a worker thread.
 MAX_INLINE_TEXT_LENGTH = 250
 
 

@@ -28,11 +28,9 @@ def test_no_response_holds_the_deleted_name_or_email(factory, student, expert):
 
     for path in paths:
         text = student.get(path).text
-        assert ("Deleted user" in text, "Meera" in text, expert.email in text) == (
-            True,
-            False,
-            False,
-        )
+        assert "Deleted user" in text, path
+        assert "Meera" not in text, path
+        assert expert.email not in text, path
 
 
 def test_deleting_an_expert_releases_its_doubts(factory, student, expert):
@@ -43,6 +41,14 @@ def test_deleting_an_expert_releases_its_doubts(factory, student, expert):
     assert student.list_ids("/doubts", status="submitted") == [doubt["id"]]
 
 
+def test_deleting_an_expert_closes_its_homework(factory, student, expert):
+    homework = factory.create_homework(student, expert)
+
+    expert.delete("/me")
+
+    assert student.get_json(f"/homework/{homework['id']}")["allowedActions"] == []
+
+
 def test_deleting_a_student_removes_its_doubts_from_the_queue(factory, student, expert):
     factory.create_doubt(student)
 
@@ -51,7 +57,7 @@ def test_deleting_a_student_removes_its_doubts_from_the_queue(factory, student, 
     assert expert.list_ids("/queue") == []
 
 
-def test_deleting_a_student_tells_the_assigned_expert(factory, student, expert):
+def test_deleting_a_student_notifies_the_assigned_expert(factory, student, expert):
     factory.create_assigned_doubt(student, expert)
 
     student.delete("/me")

@@ -124,7 +124,7 @@ def test_smtp_outage_returns_503(client, mailer):
     assert read_refusal(request_code(client)) == (503, "email_unavailable")
 
 
-def test_smtp_outage_does_not_use_up_the_allowance(client, mailer):
+def test_smtp_outage_does_not_count_towards_the_rate_limit(client, mailer):
     mailer.is_available = False
     for _ in range(6):
         request_code(client)

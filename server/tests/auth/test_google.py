@@ -11,7 +11,7 @@ from cryptography.hazmat.primitives.serialization import Encoding, PublicFormat
 from google.auth.exceptions import TransportError
 from google.auth.transport.requests import Request
 
-from tests.support.factory import read_refusal
+from tests.support.factory import Account, read_refusal
 
 SIGNING_KEY = rsa.generate_private_key(public_exponent=65537, key_size=2048)
 KEY_ID = "test-key"
@@ -57,7 +57,7 @@ def test_verified_email_links_to_the_existing_account(client, student):
     assert sign_in(client, email=student.email.upper()).json()["user"]["id"] == student.id
 
 
-def test_linked_account_survives_a_change_of_google_email(client):
+def test_linked_account_is_found_after_a_change_of_google_email(client):
     user_id = sign_in(client).json()["user"]["id"]
 
     assert sign_in(client, email="renamed@example.com").json()["user"]["id"] == user_id
@@ -95,3 +95,14 @@ def test_google_outage_returns_503(client, monkeypatch):
     monkeypatch.setattr(Request, "__call__", fail_request)
 
     assert read_refusal(sign_in(client)) == (503, "google_unavailable")
+
+
+def test_token_is_accepted_within_the_clock_skew(client):
+    assert sign_in(client, iat=int(time.time()) + 9).status_code == 200
+
+
+def test_deleted_google_account_signs_up_again_as_a_new_account(client):
+    account = Account(client, sign_in(client).json())
+    account.delete("/me")
+
+    assert sign_in(client).json()["user"]["id"] != account.id

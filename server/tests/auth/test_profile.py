@@ -12,7 +12,7 @@ def account(factory):
     ("name", "expected"),
     [("प्रिया", "प्रिया"), ("  Aarav \n Shah ", "Aarav Shah"), ("a" * 50, "a" * 50)],
 )
-def test_display_name_is_saved_with_normalised_spaces(account, name, expected):
+def test_display_name_is_saved_with_normalized_spaces(account, name, expected):
     response = account.put("/me/profile", STUDENT_PROFILE | {"displayName": name})
 
     assert response.json()["displayName"] == expected
@@ -48,7 +48,7 @@ def test_role_is_chosen_once(student):
     assert read_refusal(student.put("/me/profile", EXPERT_PROFILE)) == (409, "role_already_chosen")
 
 
-def test_new_expert_is_pending_whatever_the_request_says(account):
+def test_new_expert_is_pending_despite_a_status_in_the_request(account):
     response = account.put("/me/profile", EXPERT_PROFILE | {"expertStatus": "approved"})
 
     assert response.json()["expertStatus"] == "pending"

@@ -78,3 +78,11 @@ def test_next_expert_cannot_read_the_earlier_chat(factory, expert, doubt, chat_i
     next_expert.post(f"/doubts/{doubt['id']}/claim")
 
     assert next_expert.get(f"/chats/{chat_id}/messages").status_code == 404
+
+
+def test_timeline_hides_the_earlier_chat_from_other_experts(factory, expert, doubt):
+    expert.post(f"/doubts/{doubt['id']}/release")
+
+    timeline = factory.create_expert().get_json(f"/doubts/{doubt['id']}")["timeline"]
+
+    assert {event["chatId"] for event in timeline} == {None}

@@ -27,7 +27,7 @@ def test_resend_after_a_lost_ack_has_no_second_effect(student, expert_socket, ch
     assert student.list_items("/notifications")[0]["title"] == "New message from Meera Iyer"
 
 
-def test_contact_details_are_masked_and_the_sender_is_told(student_socket, chat_id):
+def test_contact_details_are_masked_and_flagged_in_the_ack(student_socket, chat_id):
     message = student_socket.send_message(chat_id, "Mine is 9845012763")["message"]
 
     assert (message["body"], message["isMasked"]) == ("Mine is ••••••••••", True)
@@ -86,3 +86,24 @@ def test_typing_reaches_the_partner(student, student_socket, expert_socket, chat
     assert expert_socket.drain_events() == [
         {"type": "typing", "chatId": chat_id, "userId": student.id}
     ]
+
+
+def test_chat_of_a_reopened_doubt_stays_writable_after_7_days(
+    factory, student, expert, doubt, student_socket, clock
+):
+    factory.publish_solution(expert, doubt)
+    student.post(f"/doubts/{doubt['id']}/reopen")
+    expert.post(f"/doubts/{doubt['id']}/release")
+    clock.advance(days=7)
+    expert.post(f"/doubts/{doubt['id']}/claim")
+
+    assert student_socket.send_message(doubt["chatId"])["type"] == "ack"
+
+
+def test_message_client_id_cannot_be_reused_in_another_chat(
+    factory, student, expert, student_socket, chat_id
+):
+    other_chat_id = factory.create_assigned_doubt(student, expert)["chatId"]
+    student_socket.send_message(other_chat_id, clientId="once")
+
+    assert student_socket.send_message(chat_id, clientId="once")["code"] == "client_id_reused"

@@ -36,3 +36,9 @@ def test_reading_the_chat_clears_its_notification(student, student_socket, messa
     student_socket.mark_read(messages[2])
 
     assert [item["read"] for item in student.list_items("/notifications")] == [True, False]
+
+
+def test_partly_read_chat_keeps_its_notification_unread(student, student_socket, messages):
+    student_socket.mark_read(messages[1])
+
+    assert student.list_items("/notifications")[0]["read"] is False

@@ -15,6 +15,22 @@ def test_first_frame_must_carry_a_valid_token(client, frame):
     assert send_first_frame(client, frame)["code"] == 4401
 
 
+def test_socket_without_an_auth_frame_is_closed(client, monkeypatch):
+    monkeypatch.setattr("samjho.api.socket.endpoint.AUTH_TIMEOUT_SECONDS", 0)
+
+    with client.websocket_connect("/ws") as websocket:
+        assert websocket.receive()["code"] == 4401
+
+
+def test_sign_out_keeps_the_other_devices_socket_open(factory, student, student_socket, clock):
+    clock.advance(minutes=1)
+
+    factory.sign_in(student.email).post("/auth/sign-out")
+
+    student_socket.send_frame("ping")
+    assert student_socket.websocket.receive_json() == {"type": "pong"}
+
+
 def test_revoked_token_cannot_open_a_socket(client, student):
     student.post("/auth/sign-out")
 
@@ -34,14 +50,14 @@ def test_binary_frame_gets_an_error_event(student_socket):
     assert [event["code"] for event in student_socket.drain_events()] == ["invalid_frame"]
 
 
-def test_new_doubt_is_announced_to_an_eligible_expert(factory, student, expert_socket):
+def test_new_doubt_sends_an_event_to_an_eligible_expert(factory, student, expert_socket):
     doubt = factory.create_doubt(student)
 
     expected = {"type": "resource_changed", "resource": "doubt", "id": doubt["id"]}
     assert expert_socket.drain_events() == [expected]
 
 
-def test_new_doubt_is_not_announced_to_other_experts(factory, student, expert_socket):
+def test_new_doubt_sends_no_event_to_other_experts(factory, student, expert_socket):
     factory.create_doubt(student, subjectId="maths")
 
     assert expert_socket.drain_events() == []

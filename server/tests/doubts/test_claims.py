@@ -65,3 +65,11 @@ def test_repeated_claim_is_refused_once_the_doubt_is_cancelled(factory, student,
     student.delete("/me")
 
     assert read_refusal(expert.post(f"/doubts/{doubt['id']}/claim")) == (409, "doubt_cancelled")
+
+
+def test_student_sees_the_release_reason_masked(factory, student, expert):
+    doubt = factory.create_assigned_doubt(student, expert)
+
+    expert.post(f"/doubts/{doubt['id']}/release", {"reason": "Call 9845012763"})
+
+    assert student.get_json(f"/doubts/{doubt['id']}")["timeline"][-1]["reason"] == "Call ••••••••••"

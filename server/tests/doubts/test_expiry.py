@@ -70,3 +70,30 @@ def test_expert_is_warned_once_2_hours_before(
     factory.run_jobs()
 
     assert expert.list_notification_types() == expected
+
+
+@pytest.fixture
+def warned_doubt(factory, doubt, clock):
+    clock.advance(hours=22)
+    factory.run_jobs()
+    return doubt
+
+
+def test_next_claim_gets_its_own_warning(factory, expert, warned_doubt, clock):
+    expert.post(f"/doubts/{warned_doubt['id']}/release")
+    expert.post(f"/doubts/{warned_doubt['id']}/claim")
+    clock.advance(hours=22)
+
+    factory.run_jobs()
+
+    assert expert.list_notification_types().count("claim_expiring") == 2
+
+
+def test_reopened_doubt_gets_its_own_warning(factory, student, expert, warned_doubt, clock):
+    factory.publish_solution(expert, warned_doubt)
+    student.post(f"/doubts/{warned_doubt['id']}/reopen")
+    clock.advance(hours=22)
+
+    factory.run_jobs()
+
+    assert expert.list_notification_types().count("claim_expiring") == 2

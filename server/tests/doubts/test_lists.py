@@ -8,6 +8,15 @@ def test_doubts_are_grouped_by_status_then_newest_first(factory, student, expert
     assert student.list_ids("/doubts") == [doubt["id"] for doubt in expected]
 
 
+def test_cancelled_doubt_has_its_own_filter(factory, student):
+    factory.create_doubt(student)
+    doubt = factory.create_doubt(student)
+
+    student.post(f"/doubts/{doubt['id']}/cancel")
+
+    assert student.list_ids("/doubts", status="cancelled") == [doubt["id"]]
+
+
 def test_pages_continue_across_status_groups(factory, student, expert):
     solved = factory.create_solved_doubt(student, expert)
     for _ in range(20):
@@ -30,6 +39,13 @@ def test_doubts_filter_by_status(factory, student, expert):
     solved = factory.create_solved_doubt(student, expert)
 
     assert student.list_ids("/doubts", status="solved") == [solved["id"]]
+
+
+def test_doubts_filter_by_subject(factory, student):
+    factory.create_doubt(student)
+    doubt = factory.create_doubt(student, subjectId="maths")
+
+    assert student.list_ids("/doubts", subjectId="maths") == [doubt["id"]]
 
 
 def test_doubts_filter_by_client_id(factory, student):

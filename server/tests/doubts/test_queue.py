@@ -71,3 +71,10 @@ def test_doubt_that_no_approved_expert_covers_has_no_position(factory, student, 
     factory.create_pending_expert(subjects=["maths"])
 
     assert factory.create_doubt(student, subjectId="maths")["queuePosition"] is None
+
+
+def test_counts_include_the_queue_length(factory, student, expert):
+    factory.create_doubt(student)
+    factory.create_doubt(student, subjectId="maths")
+
+    assert expert.get_json("/me/counts")["queuedDoubts"] == 1

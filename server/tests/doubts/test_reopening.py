@@ -1,3 +1,5 @@
+from datetime import datetime, timedelta
+
 import pytest
 
 
@@ -69,3 +71,11 @@ def test_reopen_returns_to_the_queue_if_the_expert_is_blocked(student, expert, d
     student.put(f"/blocked-users/{expert.id}")
 
     assert reopen_doubt(student, doubt).json()["status"] == "submitted"
+
+
+def test_claim_deadline_runs_from_the_reopen(student, doubt, clock):
+    clock.advance(hours=30)
+
+    claim_expires_at = reopen_doubt(student, doubt).json()["claimExpiresAt"]
+
+    assert datetime.fromisoformat(claim_expires_at) == clock.now + timedelta(hours=24)

@@ -87,3 +87,12 @@ def test_earlier_solution_stays_readable_after_a_reopen(factory, student, expert
     solved_again = factory.publish_solution(expert, doubt)
 
     assert solved_again["earlierSolutions"] == [first]
+
+
+def test_solution_client_id_cannot_be_reused_for_another_doubt(factory, student, expert, doubt):
+    other_doubt = factory.create_assigned_doubt(student, expert)
+    factory.publish_solution(expert, other_doubt, clientId="once")
+
+    response = expert.post(f"/doubts/{doubt['id']}/solution", build_solution_body(clientId="once"))
+
+    assert read_refusal(response) == (409, "client_id_reused")

@@ -52,7 +52,7 @@ def test_each_write_during_a_long_lock_succeeds_once_or_gets_503(student, databa
     assert sorted(student.list_ids("/doubts")) == sorted(acknowledged_ids)
 
 
-def test_reads_go_on_while_a_write_waits(factory, student, database_path):
+def test_reads_succeed_while_a_write_waits(factory, student, database_path):
     doubt = factory.create_doubt(student)
 
     with ThreadPoolExecutor(1) as executor, hold_write_lock(database_path):

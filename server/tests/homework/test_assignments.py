@@ -77,3 +77,17 @@ def test_deadline_cannot_be_brought_forward(factory, student, expert):
     response = extend_deadline(expert, homework, factory.format_future_time(days=1))
 
     assert read_refusal(response) == (422, "deadline_not_later")
+
+
+def test_extended_deadline_is_at_least_1_hour_ahead(factory, expert, homework, clock):
+    clock.advance(days=4)
+
+    response = extend_deadline(expert, homework, factory.format_future_time(minutes=59))
+
+    assert read_refusal(response) == (422, "deadline_too_soon")
+
+
+def test_extension_notifies_the_student(factory, student, expert, homework):
+    extend_deadline(expert, homework, factory.format_future_time(days=4))
+
+    assert student.list_notification_types()[0] == "homework_updated"

@@ -67,3 +67,18 @@ def test_open_homework_count_moves_to_the_expert(factory, student, expert, homew
     counts = [account.get_json("/me/counts")["openHomework"] for account in (student, expert)]
 
     assert counts == [0, 1]
+
+
+@pytest.mark.parametrize(
+    ("submission_count", "expected_actions"),
+    [(0, [["submit"], ["extend"]]), (1, [["submit"], ["extend", "review"]])],
+)
+def test_homework_lists_its_allowed_actions(
+    factory, student, expert, homework, submission_count, expected_actions
+):
+    for _ in range(submission_count):
+        factory.create_submission(student, homework)
+
+    items = [account.get_json(f"/homework/{homework['id']}") for account in (student, expert)]
+
+    assert [item["allowedActions"] for item in items] == expected_actions

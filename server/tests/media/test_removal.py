@@ -35,7 +35,7 @@ def test_removed_upload_can_be_repeated_with_its_client_id(factory, student, clo
     assert student.get(f"/media/{media_id}").status_code == 200
 
 
-def test_deleted_users_photo_and_its_marked_copy_are_gone_by_day_30(
+def test_deleted_users_photo_and_its_marked_copy_are_removed_by_day_30(
     factory, student, expert, clock, settings
 ):
     image_id = student.create_image()
@@ -70,3 +70,13 @@ def test_removed_voice_note_is_reported(factory, student, expert, clock):
     factory.run_jobs()
 
     assert expert.get_json(f"/doubts/{doubt['id']}")["isVoiceRemoved"] is True
+
+
+def test_deleted_users_photo_is_kept_for_28_days(factory, student, clock, settings):
+    factory.create_doubt(student, imageIds=[student.create_image()])
+    student.delete("/me")
+    clock.advance(days=28, seconds=-1)
+
+    factory.run_jobs()
+
+    assert len(list_stored_files(settings)) == 2

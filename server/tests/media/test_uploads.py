@@ -1,3 +1,11 @@
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import suppress
+from threading import Barrier, BrokenBarrierError
+
+import pytest
+
+from samjho.services.media.images import process_image
+from tests.support.factory import read_refusal
 from tests.support.files import build_image
 
 
@@ -50,3 +58,37 @@ def test_drawing_on_an_invisible_photo_is_refused(student, expert):
     response = expert.upload_file(build_image(), "drawing", sourceMediaId=student.create_image())
 
     assert response.status_code == 404
+
+
+def test_drawing_on_an_unattached_photo_is_refused(expert):
+    response = expert.upload_file(build_image(), "drawing", sourceMediaId=expert.create_image())
+
+    assert read_refusal(response) == (422, "invalid_source")
+
+
+def test_range_request_needs_a_token(client, student):
+    response = client.get(f"/media/{student.create_image()}", headers={"Range": "bytes=0-1"})
+
+    assert response.status_code == 401
+
+
+@pytest.mark.parametrize(
+    ("upload_count", "timeout_seconds", "expected"), [(2, 60, True), (3, 1, False)]
+)
+def test_at_most_two_images_are_decoded_concurrently(
+    student, monkeypatch, upload_count, timeout_seconds, expected
+):
+    barrier = Barrier(upload_count, timeout=timeout_seconds)
+
+    def wait_and_process_image(file):
+        with suppress(BrokenBarrierError):
+            barrier.wait()
+        return process_image(file)
+
+    monkeypatch.setattr("samjho.api.media.process_image", wait_and_process_image)
+
+    with ThreadPoolExecutor(upload_count) as executor:
+        list(executor.map(student.upload_file, [build_image()] * upload_count))
+
+    were_all_concurrent = not barrier.broken
+    assert were_all_concurrent is expected

@@ -20,7 +20,7 @@ def test_suspension_releases_the_experts_doubts(factory, student, expert):
     assert student.list_ids("/doubts", status="submitted") == [doubt["id"]]
 
 
-def test_suspension_closes_homework_and_tells_the_student(factory, student, expert):
+def test_suspension_closes_homework_and_notifies_the_student(factory, student, expert):
     homework = factory.create_homework(student, expert)
     factory.set_status(expert, "suspended")
 

@@ -57,3 +57,31 @@ def test_blocked_expert_cannot_set_homework(factory, student, expert):
     student.put(f"/blocked-users/{expert.id}")
 
     assert expert.post("/homework", factory.build_homework_body(student)).status_code == 422
+
+
+def test_block_keeps_the_experts_other_homework(factory, student, expert):
+    other_homework = factory.create_homework(factory.create_student(), expert)
+    factory.create_homework(student, expert)
+
+    student.put(f"/blocked-users/{expert.id}")
+
+    assert expert.get_json(f"/homework/{other_homework['id']}")["closedAt"] is None
+
+
+def test_block_does_not_close_reviewed_homework(factory, student, expert):
+    homework = factory.create_homework(student, expert)
+    submission = factory.create_submission(student, homework)
+    expert.post(f"/submissions/{submission['id']}/review", {"grade": 8})
+
+    student.put(f"/blocked-users/{expert.id}")
+
+    assert student.get_json(f"/homework/{homework['id']}")["closedAt"] is None
+
+
+def test_block_refreshes_the_shared_chat(factory, student, expert, open_socket):
+    chat_id = factory.create_solved_doubt(student, expert)["chatId"]
+    socket = open_socket(expert)
+
+    student.put(f"/blocked-users/{expert.id}")
+
+    assert [event["id"] for event in socket.drain_events("resource_changed")] == [chat_id]

@@ -50,6 +50,7 @@ def test_repeated_report_emails_the_admin_once(factory, student, expert, mailer,
     student.post("/reports", body)
 
     factory.run_jobs()
+    factory.run_jobs()
 
     assert len(mailer.list_emails(settings.admin_email)) == 1
 
@@ -78,3 +79,17 @@ def test_contact_details_in_homework_are_reported(factory, student, expert):
     factory.create_homework(student, expert, title="Title", instructions=CONTACT_TEXT)
 
     assert list_reports(factory) == [("homework", expert.id, f"Title\n{CONTACT_TEXT}")]
+
+
+def test_contact_details_in_a_submission_are_reported(factory, student, expert):
+    factory.create_submission(student, factory.create_homework(student, expert), text=CONTACT_TEXT)
+
+    assert list_reports(factory) == [("homework", student.id, CONTACT_TEXT)]
+
+
+def test_contact_details_in_feedback_are_reported(factory, student, expert):
+    submission = factory.create_submission(student, factory.create_homework(student, expert))
+
+    expert.post(f"/submissions/{submission['id']}/review", {"grade": 8, "feedback": CONTACT_TEXT})
+
+    assert list_reports(factory) == [("homework", expert.id, CONTACT_TEXT)]

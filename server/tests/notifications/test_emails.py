@@ -16,7 +16,7 @@ def run_jobs_after(factory, clock):
 
 
 @pytest.mark.parametrize(("age_seconds", "expected_count"), [(599, 0), (600, 1)])
-def test_news_unread_for_10_minutes_is_emailed_once(
+def test_notification_unread_for_10_minutes_is_emailed_once(
     student, solved_doubt, run_jobs_after, mailer, age_seconds, expected_count
 ):
     run_jobs_after(seconds=age_seconds)
@@ -25,7 +25,9 @@ def test_news_unread_for_10_minutes_is_emailed_once(
     assert len(mailer.list_emails(student.email)) == expected_count
 
 
-def test_news_is_one_email_without_user_content(factory, student, expert, run_jobs_after, mailer):
+def test_notifications_share_one_email_without_user_content(
+    factory, student, expert, run_jobs_after, mailer
+):
     factory.create_homework(student, expert)
 
     run_jobs_after(minutes=10)
@@ -34,7 +36,7 @@ def test_news_is_one_email_without_user_content(factory, student, expert, run_jo
     assert email.body.split("\n\n")[0] == "An expert solved your doubt.\nYou have new homework."
 
 
-def test_read_news_is_not_emailed(student, solved_doubt, run_jobs_after, mailer):
+def test_read_notification_is_not_emailed(student, solved_doubt, run_jobs_after, mailer):
     student.post("/notifications/read-all")
 
     run_jobs_after(minutes=10)
@@ -105,3 +107,32 @@ def test_expert_application_emails_the_admin_once(factory, mailer, settings):
 
     subjects = [email.subject for email in mailer.list_emails(settings.admin_email)]
     assert subjects == ["New expert application on Samjho"]
+
+
+def test_suspended_user_gets_no_email(factory, student, solved_doubt, run_jobs_after, mailer):
+    factory.set_status(student, "suspended")
+
+    run_jobs_after(minutes=10)
+
+    assert mailer.list_emails(student.email) == []
+
+
+def test_pending_expert_gets_no_queue_email(factory, student, run_jobs_after, mailer):
+    expert = factory.create_pending_expert()
+    factory.create_doubt(student)
+
+    run_jobs_after(minutes=30)
+
+    assert mailer.list_emails(expert.email) == []
+
+
+@pytest.mark.parametrize("toggle", ["emailNotificationsEnabled", "doubtNotificationsEnabled"])
+def test_toggle_stops_the_queue_email(
+    factory, student, expert, run_jobs_after, mailer, disable_toggle, toggle
+):
+    factory.create_doubt(student)
+    disable_toggle(expert, toggle)
+
+    run_jobs_after(minutes=30)
+
+    assert mailer.list_emails(expert.email) == []

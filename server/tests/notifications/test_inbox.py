@@ -55,3 +55,27 @@ def test_toggles_decide_whether_a_notification_alerts(
     factory.create_assigned_doubt(student, expert)
 
     assert [event["shouldAlert"] for event in socket.drain_events("notification")] == [expected]
+
+
+def test_chat_category_toggle_disables_message_alerts(
+    factory, student, expert, open_socket, disable_toggle
+):
+    chat_id = factory.create_assigned_doubt(student, expert)["chatId"]
+    disable_toggle(student, "chatNotificationsEnabled")
+    socket = open_socket(student)
+
+    open_socket(expert).send_message(chat_id)
+
+    assert [event["shouldAlert"] for event in socket.drain_events("notification")] == [False]
+
+
+def test_homework_category_toggle_disables_submission_alerts(
+    factory, student, expert, open_socket, disable_toggle
+):
+    homework = factory.create_homework(student, expert)
+    disable_toggle(expert, "homeworkNotificationsEnabled")
+    socket = open_socket(expert)
+
+    factory.create_submission(student, homework)
+
+    assert [event["shouldAlert"] for event in socket.drain_events("notification")] == [False]

@@ -6,10 +6,10 @@ import sqlite3
 import pytest
 
 from benchmarks.server_process import SERVER_DIRECTORY
-from tests.support.factory import EXPERT_PROFILE, build_report_body
+from tests.support.factory import EXPERT_PROFILE, build_doubt_body, build_report_body
 
-MANUAL = (SERVER_DIRECTORY.parent / "docs" / "admin.md").read_text(encoding="utf-8")
-STATEMENTS = dict(re.findall(r"### ([^\n]+).*?```sql\n(.*?)```", MANUAL, re.DOTALL))
+ADMIN_GUIDE = (SERVER_DIRECTORY.parent / "docs" / "admin.md").read_text(encoding="utf-8")
+STATEMENTS = dict(re.findall(r"### ([^\n]+).*?```sql\n(.*?)```", ADMIN_GUIDE, re.DOTALL))
 
 
 def run_statement(factory, heading, **placeholders):
@@ -19,7 +19,7 @@ def run_statement(factory, heading, **placeholders):
     factory.execute_sql(statement)
 
 
-def test_approve_an_expert(factory):
+def test_approved_expert_reads_the_queue(factory):
     expert = factory.create_pending_expert()
     [(email,)] = factory.execute_sql("SELECT email FROM pending_experts")
 
@@ -28,13 +28,13 @@ def test_approve_an_expert(factory):
     assert expert.get("/queue").status_code == 200
 
 
-def test_suspend_a_user(factory, student):
+def test_suspended_user_gets_403(factory, student):
     run_statement(factory, "Suspend a user", EMAIL=student.email)
 
     assert student.get("/doubts").status_code == 403
 
 
-def test_delete_a_user(factory, student, expert):
+def test_deleted_user_is_anonymized(factory, student, expert):
     factory.create_solved_doubt(student, expert)
 
     run_statement(factory, "Delete a user", EMAIL=student.email)
@@ -43,7 +43,7 @@ def test_delete_a_user(factory, student, expert):
     assert expert.list_items("/doubts")[0]["studentName"] == "Deleted user"
 
 
-def test_approve_a_subject(factory, student, expert):
+def test_approved_subject_appears_in_the_queue(factory, student, expert):
     doubt = factory.create_doubt(student, subjectId="maths")
     expert.put("/me/profile", EXPERT_PROFILE | {"subjects": ["physics", "maths"]})
     [(expert_id,)] = factory.execute_sql("SELECT expert_id FROM pending_subjects")
@@ -53,13 +53,13 @@ def test_approve_a_subject(factory, student, expert):
     assert expert.list_ids("/queue") == [doubt["id"]]
 
 
-def test_add_a_subject(factory, student):
+def test_added_subject_accepts_doubts(factory, student):
     run_statement(factory, "Add a subject")
 
     assert factory.create_doubt(student, subjectId="punjabi")["subjectName"] == "Punjabi"
 
 
-def test_hide_a_message(factory, student, expert, open_socket):
+def test_hidden_message_has_no_body(factory, student, expert, open_socket):
     chat_id = factory.create_assigned_doubt(student, expert)["chatId"]
     message_id = open_socket(expert).send_message(chat_id)["message"]["id"]
 
@@ -69,7 +69,23 @@ def test_hide_a_message(factory, student, expert, open_socket):
     assert (message["isHidden"], message["body"]) == (True, None)
 
 
-def test_hide_a_file(factory, student, expert):
+def test_hidden_messages_image_is_not_served(factory, expert, record_ids):
+    [message] = expert.list_items(f"/chats/{record_ids['chat_id']}/messages")
+
+    run_statement(factory, "Hide a message", MESSAGE_ID=message["id"])
+
+    assert expert.get(f"/media/{message['mediaId']}").status_code == 404
+
+
+def test_hidden_image_cannot_be_attached(factory, student):
+    image_id = student.create_image()
+
+    run_statement(factory, "Hide a file", MEDIA_ID=image_id)
+
+    assert student.post("/doubts", build_doubt_body(imageIds=[image_id])).status_code == 422
+
+
+def test_hidden_file_is_not_served(factory, student, expert):
     doubt = factory.create_doubt(student, imageIds=[student.create_image()])
     expert.post("/reports", build_report_body("doubt", doubt["id"]))
     [(media_id,)] = factory.execute_sql("SELECT media_ids FROM open_reports")
@@ -79,7 +95,7 @@ def test_hide_a_file(factory, student, expert):
     assert expert.get(f"/media/{doubt['imageIds'][0]}").status_code == 404
 
 
-def test_close_a_report(factory, student, expert):
+def test_closed_report_is_not_listed(factory, student, expert):
     expert.post("/reports", build_report_body("doubt", factory.create_doubt(student)["id"]))
     [(report_id,)] = factory.execute_sql("SELECT id FROM open_reports")
 

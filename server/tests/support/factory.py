@@ -6,7 +6,7 @@ from datetime import timedelta
 from functools import partialmethod
 from uuid import uuid4
 
-from samjho.jobs import run_all_jobs
+from samjho.jobs import BACKGROUND_JOBS, run_sweeps
 from tests.support.files import build_image, read_audio
 
 STUDENT_PROFILE = {"role": "student", "displayName": "Aarav", "board": "CBSE", "classLevel": 11}
@@ -118,7 +118,8 @@ class Factory:
             return connection.execute(statement, parameters).fetchall()
 
     def run_jobs(self):
-        self.client.portal.call(run_all_jobs, self.client.app.state.context)
+        for job in (run_sweeps, *BACKGROUND_JOBS):
+            self.client.portal.call(job, self.client.app.state.context)
 
     def set_status(self, account, status):
         self.execute_sql("UPDATE users SET expert_status = ? WHERE id = ?", status, account.id)

@@ -30,8 +30,8 @@ class Socket:
         """Return the `ack` or `error` event."""
         fields = {"clientId": generate_client_id()} | fields
         self.send_frame("message", chatId=chat_id, body=body, **fields)
-        [answer] = self.drain_events("ack", "error")
-        return answer
+        [event] = self.drain_events("ack", "error")
+        return event
 
     def mark_read(self, message):
         self.send_frame("read", chatId=message["chatId"], messageId=message["id"])

@@ -24,7 +24,7 @@ def record_doubt_event(
     now: datetime,
     reason: str | None = None,
 ) -> None:
-    """Append to the timeline of `doubt` and refresh every open screen that shows it."""
+    """Append to the timeline of `doubt` and send `resource_changed` to the users who see it."""
     session.add(
         DoubtEvent(
             doubt_id=doubt.id,

@@ -40,7 +40,7 @@ def cancel_doubt(session: Session, student_id: str, doubt_id: str, now: datetime
 def reopen_doubt(
     session: Session, student_id: str, doubt_id: str, reason: str | None, now: datetime
 ) -> DoubtResponse:
-    """Return a solved doubt to its expert, or to the queue if that expert is gone or blocked."""
+    """Return a solved doubt to its expert, or to the queue if that expert is unavailable."""
     student = require_student(session, student_id)
     doubt = get_visible_doubt(session, student, doubt_id)
     require_allowed_action(doubt, student, DoubtAction.REOPEN, now)

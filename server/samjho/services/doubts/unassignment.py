@@ -17,7 +17,7 @@ def return_doubt_to_queue(
     now: datetime,
     reason: str | None = None,
 ) -> None:
-    # Recorded first, so that the event names and reaches the departing expert.
+    # Recorded first, so that the event has the `expert_id` and is sent to that expert.
     record_doubt_event(session, doubt, event_type, now, reason)
     doubt.status = DoubtStatus.SUBMITTED
     doubt.expert_id = None

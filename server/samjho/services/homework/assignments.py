@@ -12,7 +12,7 @@ from samjho.schemas.homework import HomeworkRequest, HomeworkResponse
 from samjho.services.authorization.accounts import require_expert
 from samjho.services.authorization.records import get_visible_homework
 from samjho.services.homework.closure import require_open_homework
-from samjho.services.homework.events import announce_homework_change
+from samjho.services.homework.events import notify_about_homework
 from samjho.services.homework.responses import build_homework_response
 from samjho.services.homework.students import is_assignable_student
 from samjho.services.media.attachments import attach_media
@@ -31,7 +31,7 @@ def create_homework(
     if homework is None:
         _validate_request(session, expert_id, request, now)
         homework = _insert_homework(session, expert_id, request, now)
-        announce_homework_change(session, homework, NotificationType.HOMEWORK_SET, now, expert)
+        notify_about_homework(session, homework, NotificationType.HOMEWORK_SET, now, expert)
     return build_homework_response(session, homework, expert, now)
 
 
@@ -49,7 +49,7 @@ def extend_deadline(
     if due_at > homework.due_at:
         _validate_deadline(due_at, now)
         homework.due_at = due_at
-        announce_homework_change(session, homework, NotificationType.HOMEWORK_UPDATED, now, expert)
+        notify_about_homework(session, homework, NotificationType.HOMEWORK_UPDATED, now, expert)
     return build_homework_response(session, homework, expert, now)
 
 

@@ -7,7 +7,7 @@ from samjho.core.errors import ConflictError
 from samjho.models.homework import Homework
 from samjho.models.notifications import NotificationType
 from samjho.services.authorization.conditions import is_homework_visible
-from samjho.services.homework.events import announce_homework_change
+from samjho.services.homework.events import notify_about_homework
 from samjho.services.homework.status import IS_OPEN
 
 
@@ -16,7 +16,7 @@ def close_unreviewed_homework(session: Session, participant_ids: list[str], now:
     conditions = [is_homework_visible(user_id) for user_id in participant_ids]
     for homework in session.scalars(select(Homework).where(IS_OPEN, *conditions)).all():
         homework.closed_at = now
-        announce_homework_change(session, homework, NotificationType.HOMEWORK_UPDATED, now)
+        notify_about_homework(session, homework, NotificationType.HOMEWORK_UPDATED, now)
 
 
 def require_open_homework(session: Session, homework: Homework) -> None:

@@ -10,7 +10,7 @@ from samjho.schemas.events import Resource, ResourceChangedEvent
 from samjho.services.notifications.creation import NotificationTarget, create_notification
 
 
-def announce_homework_change(
+def notify_about_homework(
     session: Session,
     homework: Homework,
     notification_type: NotificationType,

@@ -5,7 +5,7 @@ from sqlalchemy.orm import Session
 
 from samjho.models.homework import Homework
 from samjho.models.notifications import NotificationType
-from samjho.services.homework.events import announce_homework_change
+from samjho.services.homework.events import notify_about_homework
 from samjho.services.homework.status import NEEDS_SUBMISSION
 
 REMINDER_LEAD_TIME = timedelta(hours=24)
@@ -21,4 +21,4 @@ def send_due_reminders(session: Session, now: datetime) -> None:
     for homework in session.scalars(statement).all():
         if homework.due_at - homework.created_at >= REMINDER_LEAD_TIME:
             homework.reminded_at = now
-            announce_homework_change(session, homework, NotificationType.HOMEWORK_DUE, now)
+            notify_about_homework(session, homework, NotificationType.HOMEWORK_DUE, now)

@@ -11,7 +11,7 @@ from samjho.schemas.homework import ReviewRequest, SubmissionResponse
 from samjho.services.authorization.accounts import require_expert
 from samjho.services.authorization.records import get_visible_homework
 from samjho.services.homework.closure import require_open_homework
-from samjho.services.homework.events import announce_homework_change
+from samjho.services.homework.events import notify_about_homework
 from samjho.services.homework.responses import SUBMISSIONS_WITH_IMAGES, build_submission_response
 from samjho.services.media.attachments import attach_media
 
@@ -34,9 +34,7 @@ def review_submission(
         submission.feedback = request.feedback
         submission.reviewer_id = expert_id
         submission.reviewed_at = now
-        announce_homework_change(
-            session, homework, NotificationType.SUBMISSION_REVIEWED, now, expert
-        )
+        notify_about_homework(session, homework, NotificationType.SUBMISSION_REVIEWED, now, expert)
     return build_submission_response(submission, homework)
 
 

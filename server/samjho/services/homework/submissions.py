@@ -10,7 +10,7 @@ from samjho.schemas.homework import SubmissionRequest, SubmissionResponse
 from samjho.services.authorization.accounts import require_student
 from samjho.services.authorization.records import get_visible_homework
 from samjho.services.homework.closure import require_open_homework
-from samjho.services.homework.events import announce_homework_change
+from samjho.services.homework.events import notify_about_homework
 from samjho.services.homework.responses import SUBMISSIONS_WITH_IMAGES, build_submission_response
 from samjho.services.media.attachments import attach_media
 
@@ -28,9 +28,7 @@ def create_submission(
     if submission is None:
         require_open_homework(session, homework)
         submission = _insert_submission(session, homework, request, now)
-        announce_homework_change(
-            session, homework, NotificationType.SUBMISSION_RECEIVED, now, student
-        )
+        notify_about_homework(session, homework, NotificationType.SUBMISSION_RECEIVED, now, student)
     elif submission.homework_id != homework_id:
         raise ConflictError("client_id_reused", "This work was handed in for other homework.")
     return build_submission_response(submission, homework)

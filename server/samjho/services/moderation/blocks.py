@@ -33,13 +33,13 @@ def block_user(session: Session, blocker_id: str, blocked_id: str, now: datetime
     student, expert = (blocker, blocked) if blocker.role is Role.STUDENT else (blocked, blocker)
     release_expert_doubts(session, expert.id, now, student.id)
     close_unreviewed_homework(session, [student.id, expert.id], now)
-    _announce_chat_changes(session, [blocker_id, blocked_id])
+    _queue_chat_events(session, [blocker_id, blocked_id])
 
 
 def unblock_user(session: Session, blocker_id: str, blocked_id: str) -> None:
     require_active_user(session, blocker_id)
     session.execute(delete(UserBlock).filter_by(blocker_id=blocker_id, blocked_id=blocked_id))
-    _announce_chat_changes(session, [blocker_id, blocked_id])
+    _queue_chat_events(session, [blocker_id, blocked_id])
 
 
 def list_blocked_users(session: Session, blocker_id: str, cursor: str | None) -> BlockedUserPage:
@@ -49,7 +49,7 @@ def list_blocked_users(session: Session, blocker_id: str, cursor: str | None) ->
     return BlockedUserPage(items=items, next_cursor=next_cursor)
 
 
-def _announce_chat_changes(session: Session, user_ids: list[str]) -> None:
+def _queue_chat_events(session: Session, user_ids: list[str]) -> None:
     shared_chat_ids = (
         select(Chat.id)
         .join(Doubt)

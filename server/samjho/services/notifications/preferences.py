@@ -3,7 +3,7 @@ from samjho.models.users import User
 
 
 def is_category_enabled(user: User, target_type: NotificationTargetType) -> bool:
-    """Whether `user` wants banners and emails about `target_type`. The centre always fills."""
+    """Whether `user` has enabled banners and emails for `target_type`."""
     match target_type:
         case NotificationTargetType.DOUBT:
             return user.doubt_notifications_enabled
