@@ -12,6 +12,7 @@ from sqlalchemy import (
     select,
     union_all,
 )
+from sqlalchemy.orm import aliased
 
 from samjho.models.chat import Chat, Message
 from samjho.models.doubts import Doubt, DoubtImage, DoubtStatus
@@ -58,14 +59,12 @@ def is_eligible_expert(expert_id: UserId) -> Condition:
 
 def select_eligible_expert_ids() -> Select[str]:
     """The approved experts who may claim the `Doubt`."""
-    return (
-        select(User.id)
-        .join(ExpertSubject)
-        .where(
-            ExpertSubject.subject_id == Doubt.subject_id,
-            User.expert_status == ExpertStatus.APPROVED,
-            is_eligible_expert(User.id),
-        )
+    candidate = aliased(ExpertSubject)
+    return select(candidate.expert_id).where(
+        candidate.subject_id == Doubt.subject_id,
+        # With a join, SQLite would start from every approved expert instead of from the subject.
+        exists().where(User.id == candidate.expert_id, User.expert_status == ExpertStatus.APPROVED),
+        is_eligible_expert(candidate.expert_id),
     )
 
 

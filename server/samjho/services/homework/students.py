@@ -3,10 +3,10 @@ from sqlalchemy.orm import Session
 
 from samjho.models.doubts import Doubt
 from samjho.models.solutions import Solution
-from samjho.models.users import ExpertStatus, User
+from samjho.models.users import User
 from samjho.schemas.homework import StudentListQuery, StudentPage, StudentResponse
 from samjho.services.authorization.accounts import require_expert
-from samjho.services.authorization.conditions import USER_ID, is_blocked_pair
+from samjho.services.authorization.conditions import USER_ID, is_blocked_pair, is_suspended_user
 from samjho.services.pagination import PagedQuery
 from samjho.services.search import build_search_conditions
 
@@ -16,7 +16,7 @@ _ASSIGNABLE_STUDENTS = (
     .where(
         Solution.expert_id == USER_ID,
         User.deleted_at.is_(None),
-        User.expert_status.is_distinct_from(ExpertStatus.SUSPENDED),
+        ~is_suspended_user(User.id),
         ~is_blocked_pair(USER_ID, User.id),
     )
 )
