@@ -19,7 +19,7 @@ def upgrade() -> None:
     op.get_bind().connection.create_function("normalize_search_text", 1, normalize_search_text)
     _upgrade_doubts()
     _upgrade_solutions()
-    _upgrade_submissions()
+    _upgrade_homework()
     op.create_index("ix_users_expert_status", "users", ["expert_status"])
 
 
@@ -58,17 +58,17 @@ def _upgrade_solutions() -> None:
     )
 
 
-def _upgrade_submissions() -> None:
-    # Alembic would rebuild the table to add the foreign key, which the admin's views prevent.
+def _upgrade_homework() -> None:
+    op.add_column("homework", sa.Column("reviewed_at", sa.DateTime()))
     op.execute(
-        "ALTER TABLE submissions ADD COLUMN reviewer_id VARCHAR"
-        " CONSTRAINT fk_submissions_reviewer_id REFERENCES users (id)"
+        "UPDATE homework SET reviewed_at ="
+        " (SELECT max(submissions.reviewed_at) FROM submissions WHERE homework_id = homework.id)"
     )
-    op.execute(
-        "UPDATE submissions"
-        " SET reviewer_id = (SELECT expert_id FROM homework WHERE homework.id = homework_id)"
-        " WHERE reviewed_at IS NOT NULL"
-    )
-    op.create_index(
-        "ix_submissions_reviewer_id_reviewed_at", "submissions", ["reviewer_id", "reviewed_at"]
-    )
+    for role in ("student", "expert"):
+        name = f"ix_homework_{role}_list"
+        op.drop_index(name)
+        op.create_index(
+            name,
+            "homework",
+            [f"{role}_id", sa.text("due_at DESC"), "id", "closed_at", "reviewed_at"],
+        )

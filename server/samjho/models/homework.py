@@ -25,12 +25,14 @@ class Homework(Record):
     due_at: Mapped[datetime] = mapped_column(index=True)
     created_at: Mapped[datetime]
     reminded_at: Mapped[datetime | None]
+    # The reviewed submission's time, so that lists and counts read no reviewed submission.
+    reviewed_at: Mapped[datetime | None]
     # Set when a participant is suspended, deleted or blocked.
     closed_at: Mapped[datetime | None]
 
 
 # Latest first, as lists show past homework, which is most of it.
-_LIST_COLUMNS = (Homework.due_at.desc(), Homework.id, Homework.closed_at)
+_LIST_COLUMNS = (Homework.due_at.desc(), Homework.id, Homework.closed_at, Homework.reviewed_at)
 Index("ix_homework_student_list", Homework.student_id, *_LIST_COLUMNS)
 Index("ix_homework_expert_list", Homework.expert_id, *_LIST_COLUMNS)
 
@@ -48,7 +50,6 @@ class Submission(Record):
     __table_args__ = (
         UniqueConstraint("student_id", "client_id"),
         Index(None, "homework_id", "grade", "submitted_at", "reviewed_at"),
-        Index(None, "reviewer_id", "reviewed_at"),
         CheckConstraint(f"grade BETWEEN 0 AND {MAX_GRADE}", "ck_submissions_grade"),
     )
 
@@ -59,7 +60,6 @@ class Submission(Record):
     submitted_at: Mapped[datetime]
     grade: Mapped[int | None]
     feedback: Mapped[str | None]
-    reviewer_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"))
     reviewed_at: Mapped[datetime | None]
 
     images: Mapped[list["SubmissionImage"]] = relationship(

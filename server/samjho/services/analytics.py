@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from samjho.models.base import UtcDateTime
 from samjho.models.doubts import Doubt, DoubtStatus
-from samjho.models.homework import Submission
+from samjho.models.homework import Homework
 from samjho.models.subjects import Subject
 from samjho.schemas.analytics import WEEK_COUNT, AnalyticsResponse, SubjectCount
 from samjho.services.authorization.accounts import require_expert
@@ -27,7 +27,7 @@ _RATINGS = select(func.count(Doubt.rating), func.avg(Doubt.rating)).where(
     Doubt.rated_expert_id == USER_ID, Doubt.solved_at >= _RANGE_START
 )
 _REVIEW_COUNT = select(func.count()).where(
-    Submission.reviewer_id == USER_ID, Submission.reviewed_at >= _RANGE_START
+    Homework.expert_id == USER_ID, Homework.reviewed_at >= _RANGE_START
 )
 
 

@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session, undefer
 
 from samjho.core.errors import ConflictError, NotFoundError
@@ -13,12 +13,17 @@ from samjho.models.users import User
 from samjho.schemas.doubts import DoubtAction, DoubtResponse
 from samjho.schemas.solutions import BlockRequest, SolutionRequest, StrokesResponse
 from samjho.services.authorization.accounts import require_active_user, require_expert
+from samjho.services.authorization.conditions import USER_ID
 from samjho.services.authorization.records import get_visible_doubt, get_visible_media
 from samjho.services.doubts.actions import require_allowed_action
 from samjho.services.doubts.events import notify_about_doubt, record_doubt_event
 from samjho.services.doubts.responses import build_doubt_response
 from samjho.services.media.attachments import attach_media
 from samjho.services.search import build_search_text
+
+_PUBLISHED_DOUBT_ID = select(Solution.doubt_id).filter_by(
+    expert_id=USER_ID, client_id=bindparam("client_id")
+)
 
 
 def publish_solution(
@@ -28,7 +33,7 @@ def publish_solution(
     expert = require_expert(session, expert_id)
     doubt = get_visible_doubt(session, expert, doubt_id)
     published_doubt_id = session.scalar(
-        select(Solution.doubt_id).filter_by(expert_id=expert_id, client_id=request.client_id)
+        _PUBLISHED_DOUBT_ID, {"user_id": expert_id, "client_id": request.client_id}
     )
     if published_doubt_id == doubt_id:
         return build_doubt_response(session, doubt, expert, now)

@@ -41,7 +41,7 @@ def extend_deadline(
     """Move the deadline to the later `due_at`. Lateness is derived, so it follows."""
     expert = require_expert(session, expert_id)
     homework = get_visible_homework(session, expert, homework_id)
-    require_open_homework(session, homework)
+    require_open_homework(homework)
     if due_at < homework.due_at:
         raise InvalidInputError(
             "deadline_not_later", "Pick a time after the current deadline.", field="dueAt"

@@ -19,9 +19,9 @@ def close_unreviewed_homework(session: Session, participant_ids: list[str], now:
         notify_about_homework(session, homework, NotificationType.HOMEWORK_UPDATED, now)
 
 
-def require_open_homework(session: Session, homework: Homework) -> None:
+def require_open_homework(homework: Homework) -> None:
     """Raise `ConflictError` if `homework` is closed or reviewed."""
     if homework.closed_at is not None:
         raise ConflictError("homework_closed", "This homework is closed.")
-    if not session.scalar(select(Homework.id).where(Homework.id == homework.id, IS_OPEN)):
+    if homework.reviewed_at is not None:
         raise ConflictError("already_reviewed", "This homework has already been reviewed.")

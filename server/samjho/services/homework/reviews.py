@@ -27,13 +27,12 @@ def review_submission(
         raise NotFoundError("submission_not_found", "This work is no longer available.")
     homework = get_visible_homework(session, expert, submission.homework_id)
     if (submission.grade, submission.feedback) != (request.grade, request.feedback):
-        require_open_homework(session, homework)
+        require_open_homework(homework)
         _require_newest(session, submission)
         _attach_marked_images(session, expert_id, submission, request.marked_image_ids)
         submission.grade = request.grade
         submission.feedback = request.feedback
-        submission.reviewer_id = expert_id
-        submission.reviewed_at = now
+        submission.reviewed_at = homework.reviewed_at = now
         notify_about_homework(session, homework, NotificationType.SUBMISSION_REVIEWED, now, expert)
     return build_submission_response(submission, homework)
 

@@ -26,7 +26,7 @@ def create_submission(
     )
     submission = session.scalars(statement).unique().one_or_none()
     if submission is None:
-        require_open_homework(session, homework)
+        require_open_homework(homework)
         submission = _insert_submission(session, homework, request, now)
         notify_about_homework(session, homework, NotificationType.SUBMISSION_RECEIVED, now, student)
     elif submission.homework_id != homework_id:
