@@ -25,12 +25,14 @@ class Homework(Record):
     due_at: Mapped[datetime] = mapped_column(index=True)
     created_at: Mapped[datetime]
     reminded_at: Mapped[datetime | None]
+    # The reviewed submission's time, so that lists and counts read no reviewed submission.
+    reviewed_at: Mapped[datetime | None]
     # Set when a participant is suspended, deleted or blocked.
     closed_at: Mapped[datetime | None]
 
 
 # Latest first, as lists show past homework, which is most of it.
-_LIST_COLUMNS = (Homework.due_at.desc(), Homework.id, Homework.closed_at)
+_LIST_COLUMNS = (Homework.due_at.desc(), Homework.id, Homework.closed_at, Homework.reviewed_at)
 Index("ix_homework_student_list", Homework.student_id, *_LIST_COLUMNS)
 Index("ix_homework_expert_list", Homework.expert_id, *_LIST_COLUMNS)
 

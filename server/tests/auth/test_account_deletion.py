@@ -1,3 +1,6 @@
+import sqlite3
+from contextlib import closing
+
 import pytest
 
 
@@ -25,11 +28,9 @@ def test_no_response_holds_the_deleted_name_or_email(factory, student, expert):
 
     for path in paths:
         text = student.get(path).text
-        assert ("Deleted user" in text, "Meera" in text, expert.email in text) == (
-            True,
-            False,
-            False,
-        )
+        assert "Deleted user" in text, path
+        assert "Meera" not in text, path
+        assert expert.email not in text, path
 
 
 def test_deleting_an_expert_releases_its_doubts(factory, student, expert):
@@ -40,6 +41,14 @@ def test_deleting_an_expert_releases_its_doubts(factory, student, expert):
     assert student.list_ids("/doubts", status="submitted") == [doubt["id"]]
 
 
+def test_deleting_an_expert_closes_its_homework(factory, student, expert):
+    homework = factory.create_homework(student, expert)
+
+    expert.delete("/me")
+
+    assert student.get_json(f"/homework/{homework['id']}")["allowedActions"] == []
+
+
 def test_deleting_a_student_removes_its_doubts_from_the_queue(factory, student, expert):
     factory.create_doubt(student)
 
@@ -48,7 +57,7 @@ def test_deleting_a_student_removes_its_doubts_from_the_queue(factory, student, 
     assert expert.list_ids("/queue") == []
 
 
-def test_deleting_a_student_tells_the_assigned_expert(factory, student, expert):
+def test_deleting_a_student_notifies_the_assigned_expert(factory, student, expert):
     factory.create_assigned_doubt(student, expert)
 
     student.delete("/me")
@@ -80,3 +89,11 @@ def test_expired_credentials_are_deleted(factory, student, clock, table):
     factory.run_jobs()
 
     assert factory.execute_sql(f"SELECT count(*) FROM {table}") == [(1,)]
+
+
+def test_no_row_keeps_a_deleted_students_name_or_email(student, record_ids, database_path):
+    student.delete("/me")
+
+    with closing(sqlite3.connect(database_path)) as connection:
+        lines = [line.lower() for line in connection.iterdump()]
+    assert [line for line in lines if "aarav" in line or student.email in line] == []

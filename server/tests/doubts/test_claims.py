@@ -58,3 +58,18 @@ def test_console_approval_allows_claims_at_once(factory, student):
     factory.set_status(expert, "approved")
 
     assert factory.create_assigned_doubt(student, expert)["expertId"] == expert.id
+
+
+def test_repeated_claim_is_refused_once_the_doubt_is_cancelled(factory, student, expert):
+    doubt = factory.create_assigned_doubt(student, expert)
+    student.delete("/me")
+
+    assert read_refusal(expert.post(f"/doubts/{doubt['id']}/claim")) == (409, "doubt_cancelled")
+
+
+def test_student_sees_the_release_reason_masked(factory, student, expert):
+    doubt = factory.create_assigned_doubt(student, expert)
+
+    expert.post(f"/doubts/{doubt['id']}/release", {"reason": "Call 9845012763"})
+
+    assert student.get_json(f"/doubts/{doubt['id']}")["timeline"][-1]["reason"] == "Call ••••••••••"

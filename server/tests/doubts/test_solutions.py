@@ -43,6 +43,7 @@ def test_repeated_publish_has_no_second_effect(factory, student, expert, doubt):
     [
         [],
         [{"type": "text", "text": " "}],
+        [{"type": "text", "text": "\u200b"}],
         [{"type": "text", "text": "a" * 5001}],
         [{"type": "text", "text": "Step"}] * 21,
         [{"type": "image"}],
@@ -86,3 +87,12 @@ def test_earlier_solution_stays_readable_after_a_reopen(factory, student, expert
     solved_again = factory.publish_solution(expert, doubt)
 
     assert solved_again["earlierSolutions"] == [first]
+
+
+def test_solution_client_id_cannot_be_reused_for_another_doubt(factory, student, expert, doubt):
+    other_doubt = factory.create_assigned_doubt(student, expert)
+    factory.publish_solution(expert, other_doubt, clientId="once")
+
+    response = expert.post(f"/doubts/{doubt['id']}/solution", build_solution_body(clientId="once"))
+
+    assert read_refusal(response) == (409, "client_id_reused")

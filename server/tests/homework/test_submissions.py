@@ -28,9 +28,10 @@ def test_unsubmitted_homework_turns_late(student, homework, clock, offset_second
     assert student.list_ids("/homework", status=status) == [homework["id"]]
 
 
-def test_empty_submission_names_the_field(student, homework):
+@pytest.mark.parametrize("text", [" ", "\u200c"])
+def test_empty_submission_names_the_field(student, homework, text):
     response = student.post(
-        f"/homework/{homework['id']}/submissions", {"clientId": "1", "text": " "}
+        f"/homework/{homework['id']}/submissions", {"clientId": "1", "text": text}
     )
 
     assert list(response.json()["fieldErrors"]) == ["text"]
@@ -66,3 +67,18 @@ def test_open_homework_count_moves_to_the_expert(factory, student, expert, homew
     counts = [account.get_json("/me/counts")["openHomework"] for account in (student, expert)]
 
     assert counts == [0, 1]
+
+
+@pytest.mark.parametrize(
+    ("submission_count", "expected_actions"),
+    [(0, [["submit"], ["extend"]]), (1, [["submit"], ["extend", "review"]])],
+)
+def test_homework_lists_its_allowed_actions(
+    factory, student, expert, homework, submission_count, expected_actions
+):
+    for _ in range(submission_count):
+        factory.create_submission(student, homework)
+
+    items = [account.get_json(f"/homework/{homework['id']}") for account in (student, expert)]
+
+    assert [item["allowedActions"] for item in items] == expected_actions

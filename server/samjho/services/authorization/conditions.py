@@ -12,6 +12,7 @@ from sqlalchemy import (
     select,
     union_all,
 )
+from sqlalchemy.orm import aliased
 
 from samjho.models.chat import Chat, Message
 from samjho.models.doubts import Doubt, DoubtImage, DoubtStatus
@@ -37,6 +38,11 @@ def is_blocked_pair(user_id: UserId, other_user_id: SQLColumnExpression[str]) ->
     )
 
 
+def is_suspended_user(user_id: SQLColumnExpression[str]) -> Condition:
+    suspended_ids = select(User.id).where(User.expert_status == ExpertStatus.SUSPENDED)
+    return user_id.in_(suspended_ids.correlate(None))
+
+
 def is_eligible_expert(expert_id: UserId) -> Condition:
     """The expert covers the `Doubt`'s subject and board and may be matched with its student."""
     subject_ids = select(ExpertSubject.subject_id).where(
@@ -47,19 +53,18 @@ def is_eligible_expert(expert_id: UserId) -> Condition:
         Doubt.subject_id.in_(subject_ids.correlate_except(ExpertSubject)),
         Doubt.board.in_(boards.correlate_except(ExpertBoard)),
         ~is_blocked_pair(expert_id, Doubt.student_id),
+        ~is_suspended_user(Doubt.student_id),
     )
 
 
 def select_eligible_expert_ids() -> Select[str]:
     """The approved experts who may claim the `Doubt`."""
-    return (
-        select(User.id)
-        .join(ExpertSubject)
-        .where(
-            ExpertSubject.subject_id == Doubt.subject_id,
-            User.expert_status == ExpertStatus.APPROVED,
-            is_eligible_expert(User.id),
-        )
+    candidate = aliased(ExpertSubject)
+    return select(candidate.expert_id).where(
+        candidate.subject_id == Doubt.subject_id,
+        # With a join, SQLite would start from every approved expert instead of from the subject.
+        exists().where(User.id == candidate.expert_id, User.expert_status == ExpertStatus.APPROVED),
+        is_eligible_expert(candidate.expert_id),
     )
 
 

@@ -12,9 +12,9 @@ from samjho.schemas.homework import HomeworkRequest, HomeworkResponse
 from samjho.services.authorization.accounts import require_expert
 from samjho.services.authorization.records import get_visible_homework
 from samjho.services.homework.closure import require_open_homework
-from samjho.services.homework.events import announce_homework_change
+from samjho.services.homework.events import notify_about_homework
 from samjho.services.homework.responses import build_homework_response
-from samjho.services.homework.students import is_helped_student
+from samjho.services.homework.students import is_assignable_student
 from samjho.services.media.attachments import attach_media
 
 MIN_LEAD_TIME = timedelta(hours=1)
@@ -31,7 +31,7 @@ def create_homework(
     if homework is None:
         _validate_request(session, expert_id, request, now)
         homework = _insert_homework(session, expert_id, request, now)
-        announce_homework_change(session, homework, NotificationType.HOMEWORK_SET, now, expert)
+        notify_about_homework(session, homework, NotificationType.HOMEWORK_SET, now, expert)
     return build_homework_response(session, homework, expert, now)
 
 
@@ -41,7 +41,7 @@ def extend_deadline(
     """Move the deadline to the later `due_at`. Lateness is derived, so it follows."""
     expert = require_expert(session, expert_id)
     homework = get_visible_homework(session, expert, homework_id)
-    require_open_homework(session, homework)
+    require_open_homework(homework)
     if due_at < homework.due_at:
         raise InvalidInputError(
             "deadline_not_later", "Pick a time after the current deadline.", field="dueAt"
@@ -49,14 +49,14 @@ def extend_deadline(
     if due_at > homework.due_at:
         _validate_deadline(due_at, now)
         homework.due_at = due_at
-        announce_homework_change(session, homework, NotificationType.HOMEWORK_UPDATED, now, expert)
+        notify_about_homework(session, homework, NotificationType.HOMEWORK_UPDATED, now, expert)
     return build_homework_response(session, homework, expert, now)
 
 
 def _validate_request(
     session: Session, expert_id: str, request: HomeworkRequest, now: datetime
 ) -> None:
-    if not is_helped_student(session, expert_id, request.student_id):
+    if not is_assignable_student(session, expert_id, request.student_id):
         raise InvalidInputError(
             "unknown_student", "Pick a student whose doubt you have solved.", field="studentId"
         )

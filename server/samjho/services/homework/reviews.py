@@ -11,7 +11,7 @@ from samjho.schemas.homework import ReviewRequest, SubmissionResponse
 from samjho.services.authorization.accounts import require_expert
 from samjho.services.authorization.records import get_visible_homework
 from samjho.services.homework.closure import require_open_homework
-from samjho.services.homework.events import announce_homework_change
+from samjho.services.homework.events import notify_about_homework
 from samjho.services.homework.responses import SUBMISSIONS_WITH_IMAGES, build_submission_response
 from samjho.services.media.attachments import attach_media
 
@@ -27,15 +27,13 @@ def review_submission(
         raise NotFoundError("submission_not_found", "This work is no longer available.")
     homework = get_visible_homework(session, expert, submission.homework_id)
     if (submission.grade, submission.feedback) != (request.grade, request.feedback):
-        require_open_homework(session, homework)
+        require_open_homework(homework)
         _require_newest(session, submission)
         _attach_marked_images(session, expert_id, submission, request.marked_image_ids)
         submission.grade = request.grade
         submission.feedback = request.feedback
-        submission.reviewed_at = now
-        announce_homework_change(
-            session, homework, NotificationType.SUBMISSION_REVIEWED, now, expert
-        )
+        submission.reviewed_at = homework.reviewed_at = now
+        notify_about_homework(session, homework, NotificationType.SUBMISSION_REVIEWED, now, expert)
     return build_submission_response(submission, homework)
 
 
