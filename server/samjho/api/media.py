@@ -17,9 +17,6 @@ from samjho.services.media.downloads import authorize_download
 from samjho.services.media.images import THUMBNAIL_MIME, process_image
 from samjho.services.media.uploads import authorize_upload, record_upload
 
-# The app caches files per account. An HTTP cache would outlive sign-out on a shared phone.
-DOWNLOAD_HEADERS = {"Cache-Control": "private, no-store", "X-Content-Type-Options": "nosniff"}
-
 router = APIRouter(prefix="/media")
 
 
@@ -83,4 +80,4 @@ async def _build_file_response(
         authorize_download, user_id, media_id, variant
     )
     path = context.file_storage.get_path(media_id, variant)
-    return FileResponse(path, media_type=mime, headers=DOWNLOAD_HEADERS)
+    return FileResponse(path, media_type=mime)

@@ -7,6 +7,8 @@ from samjho.core.settings import Settings
 
 MAX_FRAME_BYTES = 64 * 1024
 SHUTDOWN_TIMEOUT_SECONDS = 20
+# The app caches per account. The system's HTTP cache would outlive sign-out on a shared phone.
+RESPONSE_HEADERS = [("Cache-Control", "no-store"), ("X-Content-Type-Options", "nosniff")]
 
 
 def run_server(app: FastAPI, settings: Settings) -> None:
@@ -16,6 +18,7 @@ def run_server(app: FastAPI, settings: Settings) -> None:
         app,
         host=settings.host,
         port=settings.port,
+        headers=RESPONSE_HEADERS,
         forwarded_allow_ips=settings.trusted_proxies,
         # Uvicorn's access log has query strings, which hold users' search text.
         access_log=False,

@@ -1,3 +1,4 @@
+import re
 from datetime import datetime
 from typing import Annotated, Literal
 
@@ -10,11 +11,13 @@ from samjho.schemas.base import ApiModel, Id
 MAX_DISPLAY_NAME_LENGTH = 50
 MAX_EXPERT_SUBJECT_COUNT = 8
 
+_WHITESPACE_OR_CONTROL_PATTERN = re.compile(r"[\s\x00-\x1f\x7f-\x9f]+")
+
 
 def normalize_display_name(name: str) -> str:
     if not any(char.isalnum() for char in name):
         raise ValueError("Your name needs at least one letter.")
-    return " ".join(name.split())
+    return _WHITESPACE_OR_CONTROL_PATTERN.sub(" ", name).strip()
 
 
 DisplayName = Annotated[

@@ -131,3 +131,13 @@ def test_smtp_outage_does_not_count_towards_the_rate_limit(client, mailer):
     mailer.is_available = True
 
     assert request_code(client).status_code == 204
+
+
+def test_sign_in_names_a_pending_console_deletion(client, factory, student, mailer, clock):
+    factory.execute_sql("UPDATE users SET deleted_at = datetime('now')")
+    clock.advance(minutes=1)
+    request_code(client, student.email)
+
+    response = verify_code(client, mailer.pop_code(), student.email)
+
+    assert read_refusal(response) == (409, "deletion_pending")

@@ -10,7 +10,7 @@ def account(factory):
 
 @pytest.mark.parametrize(
     ("name", "expected"),
-    [("प्रिया", "प्रिया"), ("  Aarav \n Shah ", "Aarav Shah"), ("a" * 50, "a" * 50)],
+    [("प्रिया", "प्रिया"), ("  Aarav \n Shah ", "Aarav Shah"), ("A\0B", "A B"), ("a" * 50, "a" * 50)],
 )
 def test_display_name_is_saved_with_normalized_spaces(account, name, expected):
     response = account.put("/me/profile", STUDENT_PROFILE | {"displayName": name})
@@ -72,3 +72,9 @@ def test_subject_lists_the_boards_that_teach_it(account, name, expected_boards):
     boards_by_name = {item["name"]: item["boards"] for item in account.list_items("/subjects")}
 
     assert boards_by_name[name] == expected_boards
+
+
+def test_subjects_are_sorted_without_letter_case(account):
+    names = [item["name"] for item in account.list_items("/subjects")]
+
+    assert names == sorted(names, key=str.lower)

@@ -4,7 +4,7 @@ from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
-from samjho.core.errors import ForbiddenError, InvalidTokenError
+from samjho.core.errors import ConflictError, ForbiddenError, InvalidTokenError
 from samjho.core.tokens import TokenClaims, compute_keyed_hash, encode_token
 from samjho.models.auth import AuthSession, SuspendedEmail
 from samjho.models.users import User
@@ -35,6 +35,11 @@ def get_or_create_user(session: Session, email: str, secret: SecretStr, now: dat
 def create_auth_session(
     session: Session, user: User, secret: SecretStr, now: datetime
 ) -> SignInResponse:
+    """Raises `ConflictError` while the admin's deletion of `user` waits for its sweep."""
+    if user.deleted_at:
+        raise ConflictError(
+            "deletion_pending", "This account is being deleted. Try again in a minute."
+        )
     auth_session = AuthSession(user_id=user.id, expires_at=now + TOKEN_LIFETIME)
     session.add(auth_session)
     session.flush()
