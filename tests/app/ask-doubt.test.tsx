@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { buildDoubt, buildPage } from "@/tests/support/builders";
 import {
   advanceTime,
   pressControls,
@@ -225,6 +226,18 @@ it("offers only the subjects of the student's board", async () => {
   await pressControls("All subjects");
 
   expect(screen.queryByText("Spanish")).toBeNull();
+});
+
+it("lists the subject of the newest doubt first", async () => {
+  device.server.responses["GET /doubts"] = buildPage(
+    buildDoubt(),
+    buildDoubt({ id: "newest", subjectId: "spanish", createdAt: new Date().toISOString() }),
+  );
+  await restartApp(device);
+
+  await pressControls("+ Ask");
+
+  expect(screen.getAllByRole("radio")[0]).toHaveAccessibleName("Spanish");
 });
 
 it("inserts maths symbols at the cursor", async () => {

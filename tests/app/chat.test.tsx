@@ -105,6 +105,26 @@ it("says so when a message fails after the student has left the chat", async () 
   expect(screen.getByText(/^A chat message wasn’t sent/)).toBeOnTheScreen();
 });
 
+it("drops a message for a chat that is gone, and says so", async () => {
+  const { socketServer } = device;
+  socketServer.frameLoss = "responses";
+  await sendText("Hello");
+  const [clientId = ""] = socketServer.messages.keys();
+  socketServer.frameLoss = "none";
+
+  socketServer.emitEvent({
+    type: "error",
+    clientId,
+    code: "chat_not_found",
+    message: "Gone.",
+    isRetryable: false,
+  });
+  await advanceTime();
+
+  expect(screen.getByText("A chat message wasn’t sent. Gone.")).toBeOnTheScreen();
+  expect(screen.queryByText("Hello")).toBeNull();
+});
+
 describe("delivery marks", () => {
   it("keeps the clock and reconnects while an open socket drops its frames", async () => {
     const { socketServer } = device;

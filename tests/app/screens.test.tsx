@@ -1,20 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
 import type { UserResponse } from "@/lib/generated/types.gen";
-import { buildSubmittedHomework, EXPERT, STUDENT } from "@/tests/support/builders";
+import { ANALYTICS, buildSubmittedHomework, EXPERT, STUDENT } from "@/tests/support/builders";
 import { pressControls, renderApp, simulateLayout } from "@/tests/support/render-app";
 import { createSignedInDevice } from "@/tests/support/test-device";
 
 const NEW_USER: UserResponse = { ...STUDENT, role: null };
-const ANALYTICS = {
-  solvedCount: 3,
-  weeklySolvedCounts: [0, 0, 0, 0, 0, 0, 1, 2],
-  medianSolveSeconds: 14_400,
-  averageRating: null,
-  ratingCount: 0,
-  reviewedHomeworkCount: 0,
-  subjectCounts: [{ subjectId: "physics", subjectName: "Physics", solvedCount: 3 }],
-};
 
 it.each<
   [name: string, user: UserResponse, path: (string | RegExp)[], expectedText: string | RegExp]

@@ -33,6 +33,23 @@ describe("recording", () => {
     return [...device.server.doubts.values()][0]?.voiceSeconds;
   }
 
+  it("asks the recorder for mono AAC at 64 kbps", async () => {
+    const prepare = jest.spyOn(audio.recorder, "prepareToRecordAsync");
+
+    await recordFor(1);
+
+    expect(prepare.mock.calls).toMatchObject([
+      [
+        {
+          numberOfChannels: 1,
+          bitRate: 64_000,
+          android: { outputFormat: "mpeg4", audioEncoder: "aac" },
+          ios: { outputFormat: "aac " },
+        },
+      ],
+    ]);
+  });
+
   it("stops at 120 s", async () => {
     await recordFor(130);
 

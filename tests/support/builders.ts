@@ -44,6 +44,16 @@ export const PHOTO: Api.ImageResponse = {
   isAvailable: true,
 };
 
+export const ANALYTICS: Api.AnalyticsResponse = {
+  solvedCount: 3,
+  weeklySolvedCounts: [0, 0, 0, 0, 0, 0, 1, 2],
+  medianSolveSeconds: 14_400,
+  averageRating: null,
+  ratingCount: 0,
+  reviewedHomeworkCount: 0,
+  subjectCounts: [{ subjectId: "physics", subjectName: "Physics", solvedCount: 3 }],
+};
+
 const PARTICIPANTS = {
   studentId: STUDENT.id,
   studentName: STUDENT.displayName,

@@ -35,6 +35,7 @@ export class TestDevice {
   };
   token: string | null = null;
   isOnline = true;
+  isKeychainLocked = false;
   private runningStore: AppStore | undefined;
 
   constructor(user = STUDENT) {
@@ -48,7 +49,10 @@ export class TestDevice {
     const { fileStore, pushSender, system, imagePicker, imageEditor } = this;
     const saveToken = (token: string | null) => Promise.resolve(void (this.token = token));
     const tokenStore = {
-      readToken: () => Promise.resolve(this.token),
+      readToken: () =>
+        this.isKeychainLocked
+          ? Promise.reject(new Error("The keychain is locked."))
+          : Promise.resolve(this.token),
       saveToken,
       deleteToken: () => saveToken(null),
     };

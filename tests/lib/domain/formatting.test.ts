@@ -1,9 +1,10 @@
 import { doubtFormSchema } from "@/lib/domain/forms/doubt-form";
 import { normalizeCode } from "@/lib/domain/forms/sign-in-forms";
+import { describeTiming } from "@/lib/domain/homework-labels";
 import { formatOrdinal, getShortName } from "@/lib/domain/text";
 import { formatDay, formatDuration } from "@/lib/domain/time-format";
 import { listWeekStarts } from "@/lib/domain/weeks";
-import { buildDoubtContent } from "@/tests/support/builders";
+import { buildDoubtContent, buildHomework } from "@/tests/support/builders";
 
 it.each([
   ["2027-01-10T23:59:00+05:30", "2027-01-03T18:30:00.000Z"],
@@ -53,4 +54,17 @@ it.each([
   ["2026-01-05T12:00:00Z", "5 Jan 2026"],
 ])("formats the day of %s as %s", (date, expected) => {
   expect(formatDay(date, new Date())).toBe(expected);
+});
+
+it.each([
+  [null, "Not handed in"],
+  ["2027-01-12T15:30:00Z", "Handed in late, by 3 h"],
+])("captions late homework submitted at %s as “%s”", (lastSubmittedAt, expected) => {
+  const homework = buildHomework({
+    status: "late",
+    dueAt: "2027-01-12T12:30:00Z",
+    lastSubmittedAt,
+  });
+
+  expect(describeTiming(homework, new Date())).toBe(expected);
 });

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { api } from "@/lib/store/api/api";
+import { foregroundChanged } from "@/lib/store/device/device-slice";
 import { draftSaved } from "@/lib/store/drafts-slice";
 import { saveImage } from "@/lib/store/media/attachment-thunks";
 import { enqueueOutboxItem } from "@/lib/store/outbox/outbox-thunks";
@@ -131,4 +132,16 @@ it("ignores a token that outlived an uninstall", async () => {
   store = await device.startStore();
 
   expect(getUserId()).toBeUndefined();
+});
+
+it("restores the session on the next foreground after the keychain was locked", async () => {
+  jest.spyOn(console, "warn").mockImplementation();
+  device.isKeychainLocked = true;
+  store = await device.startStore();
+  device.isKeychainLocked = false;
+
+  store.dispatch(foregroundChanged(true));
+  await settleRequests();
+
+  expect(getUserId()).toBe(STUDENT.id);
 });
