@@ -30,8 +30,8 @@ export function BrushToolbar({
         value={brush.tool}
         onChange={(tool) => onChange({ ...brush, tool })}
       />
-      <View className="-mx-gutter flex-row flex-wrap">
-        <View role="radiogroup" className="grow-[2] basis-[258px] flex-row">
+      <View className="-mx-2 flex-row flex-wrap">
+        <View role="radiogroup" className="grow-[2] basis-60 flex-row">
           {Object.entries(inkColors).map(([name, color]) => (
             <Pressable
               key={name}
@@ -48,14 +48,14 @@ export function BrushToolbar({
                 )}
               >
                 <View
-                  className="h-7 w-7 rounded-full border border-muted/40"
+                  className="h-7 w-7 rounded-full border border-muted/70"
                   style={{ backgroundColor: color }}
                 />
               </View>
             </Pressable>
           ))}
         </View>
-        <View role="radiogroup" className="grow basis-[129px] flex-row">
+        <View role="radiogroup" className="grow basis-[120px] flex-row">
           {Object.entries(INK_WIDTHS).map(([name, width]) => (
             <Pressable
               key={name}

@@ -14,8 +14,8 @@ export function ImageFrame({
 }: PropsWithChildren<{ size: Size; controls?: ReactNode }>) {
   const aspectRatio = clamp(size.width / size.height, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
   return (
-    <View className="overflow-hidden rounded-control border border-border bg-white">
-      <View className="w-full" style={{ aspectRatio }}>
+    <View className="overflow-hidden rounded-control border border-border">
+      <View className="w-full bg-white" style={{ aspectRatio }}>
         {children}
       </View>
       <View className="absolute right-2 top-0.5 flex-row gap-1.5">{controls}</View>

@@ -39,7 +39,7 @@ export function CodeInput({ value, error, onChange }: CodeInputProps) {
           inputMode="numeric"
           autoComplete="one-time-code"
           // iOS sends no touches to a view whose opacity is below 0.01.
-          className="absolute inset-0 opacity-[0.02]"
+          className="absolute inset-0 text-transparent opacity-[0.02]"
         />
       </View>
     </Field>

@@ -18,7 +18,7 @@ export function OutboxItemDetail({ item }: { item: OutboxItem }) {
           <OutboxStatusPill item={item} />
         </View>
         <Text variant="caption" color={lastFailure ? "error" : undefined}>
-          {lastFailure?.message ?? "This is saved on your phone, even if you close the app."}
+          {lastFailure?.message ?? "Saved on your phone, even if you close the app."}
         </Text>
         <OutboxActions item={item} />
       </Card>

@@ -21,7 +21,7 @@ export function AccountSection() {
   const signOutMessage =
     unsentCount > 0
       ? `You have ${formatCount(unsentCount, "unsent item")}. Signing out deletes unsent work and drafts from this phone.`
-      : "Your drafts and offline copies are deleted from this phone. Everything you sent stays in your account.";
+      : "Your drafts and offline copies will be deleted from this phone. Everything you sent stays in your account.";
 
   return (
     <Section title="Account">

@@ -40,6 +40,7 @@ export function HomeworkListScreen() {
   const [filter, setFilter] = useState(ALL);
   const query = api.useListHomeworkPagesInfiniteQuery(filter.query);
   const openCount = api.useGetCountsQuery().data?.openHomework;
+  const hasNoHomework = filter === ALL && query.currentData?.pages[0]?.items.length === 0;
   const emptyMessage = isStudent
     ? "An expert who solved your doubt can set you practice. It will show up here."
     : "You can set practice for any student whose doubt you have solved.";
@@ -67,16 +68,18 @@ export function HomeworkListScreen() {
                 onPress={() => navigation.navigate("SetHomework")}
               />
             )}
-            <ChipRow>
-              {(isStudent ? STUDENT_FILTERS : EXPERT_FILTERS).map((option) => (
-                <Chip
-                  key={option.label}
-                  label={option.label}
-                  isSelected={option === filter}
-                  onPress={() => setFilter(option)}
-                />
-              ))}
-            </ChipRow>
+            {!hasNoHomework && (
+              <ChipRow>
+                {(isStudent ? STUDENT_FILTERS : EXPERT_FILTERS).map((option) => (
+                  <Chip
+                    key={option.label}
+                    label={option.label}
+                    isSelected={option === filter}
+                    onPress={() => setFilter(option)}
+                  />
+                ))}
+              </ChipRow>
+            )}
             <OutboxSection kind="submission" />
           </>
         }
