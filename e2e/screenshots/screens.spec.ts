@@ -51,6 +51,7 @@ for (const { screen, state: mainState = "full", account, steps = [], request } o
         await expect(phone.getText(/You’re offline/).first()).toBeVisible();
       }
       await page.screenshot({ path: `screenshots/${variant}/${screen}-${state}.png` });
+      await page.unrouteAll({ behavior: "wait" });
 
       expect(await listSeriousViolations(page)).toEqual([]);
     });

@@ -4,7 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 
 import { drawingSchema } from "@/lib/domain/drawing/drawing";
 import { zDrawingBlockRequest, zSolutionRequest } from "@/lib/generated/zod.gen";
-import { buildDoubt, buildNotification, EXPERT } from "@/tests/support/builders";
+import { buildNotification, EXPERT } from "@/tests/support/builders";
 import {
   advanceTime,
   pressControls,
@@ -22,7 +22,6 @@ let device: TestDevice;
 
 beforeEach(async () => {
   device = await createSignedInDevice(EXPERT);
-  device.server.responses[PUBLISH_ROUTE] = buildDoubt({ status: "solved" });
   await renderApp(device);
   await pressControls("Assigned tab", "Solve", "Add drawing");
   await simulateLayout();

@@ -17,7 +17,6 @@ let device: TestDevice;
 
 beforeEach(async () => {
   device = await createSignedInDevice(EXPERT);
-  device.server.responses[PUBLISH_ROUTE] = buildDoubt({ status: "solved" });
   await renderApp(device);
 });
 

@@ -43,6 +43,7 @@ export class FakeServer {
       ),
       "GET /doubts": buildPage(buildDoubt()),
       "GET /doubts/doubt": buildDoubt(),
+      "POST /doubts/doubt/solution": buildDoubt({ status: "solved" }),
       "GET /queue": buildPage(buildDoubt({ id: "open", title: "Open doubt", status: "submitted" })),
       "GET /chats/chat": buildChat(),
       "GET /chats/chat/messages": buildPage(),

@@ -60,28 +60,30 @@ export function HomeworkListScreen() {
         renderItem={(homework) => <HomeworkCard homework={homework} />}
         getSectionTitle={({ dueAt }) => (new Date(dueAt) < now ? "Past" : "Upcoming")}
         header={
-          <>
-            {!isStudent && (
-              <Button
-                label="Set homework"
-                icon="add"
-                onPress={() => navigation.navigate("SetHomework")}
-              />
-            )}
-            {!hasNoHomework && (
-              <ChipRow>
-                {(isStudent ? STUDENT_FILTERS : EXPERT_FILTERS).map((option) => (
-                  <Chip
-                    key={option.label}
-                    label={option.label}
-                    isSelected={option === filter}
-                    onPress={() => setFilter(option)}
-                  />
-                ))}
-              </ChipRow>
-            )}
-            <OutboxSection kind="submission" />
-          </>
+          !(isStudent && hasNoHomework) && (
+            <>
+              {!isStudent && (
+                <Button
+                  label="Set homework"
+                  icon="add"
+                  onPress={() => navigation.navigate("SetHomework")}
+                />
+              )}
+              {!hasNoHomework && (
+                <ChipRow>
+                  {(isStudent ? STUDENT_FILTERS : EXPERT_FILTERS).map((option) => (
+                    <Chip
+                      key={option.label}
+                      label={option.label}
+                      isSelected={option === filter}
+                      onPress={() => setFilter(option)}
+                    />
+                  ))}
+                </ChipRow>
+              )}
+              <OutboxSection kind="submission" />
+            </>
+          )
         }
         emptyState={
           filter === ALL ? (
