@@ -95,7 +95,7 @@ describe("a refused photo", () => {
   });
 });
 
-it("says so when a message fails after the student has left the chat", async () => {
+it("shows an error toast when a message fails after the student has left the chat", async () => {
   device.server.injectFault("POST /media", "unreachable");
   await sendPhoto();
   await pressControls("Back");
@@ -105,7 +105,7 @@ it("says so when a message fails after the student has left the chat", async () 
   expect(screen.getByText(/^A chat message wasn’t sent/)).toBeOnTheScreen();
 });
 
-it("drops a message for a chat that is gone, and says so", async () => {
+it("replaces a message for an inaccessible chat with an error toast", async () => {
   const { socketServer } = device;
   socketServer.frameLoss = "responses";
   await sendText("Hello");
